@@ -1,0 +1,88 @@
+import { normalizeAzimuth, roundAngle, roundAzimuth, toDegrees, toRadians } from './angles';
+import type { Line, Plane, StrikeDip, Vector } from './types';
+import {
+  addVectors,
+  computeDotProduct,
+  convertLineToVector,
+  convertVectorToLine,
+  scaleVector,
+} from './vector';
+
+const MIN_INCLINATION_DEG = 0.5;
+const MAX_INCLINATION_DEG = 89.5;
+const MAX_MISFIT_DEG = 3;
+
+/** inclinationDeg is a dip or a plunge. */
+export function isHorizontal(inclinationDeg: number): boolean {
+  return inclinationDeg < MIN_INCLINATION_DEG;
+}
+
+/** inclinationDeg is a dip or a plunge. */
+export function isVertical(inclinationDeg: number): boolean {
+  return inclinationDeg > MAX_INCLINATION_DEG;
+}
+
+/** Rounds to the stored precision, and derives dipDirection from the rounded strike. */
+export function roundPlane(plane: StrikeDip): Plane {
+  const strike = roundAzimuth(plane.strike);
+  return { strike, dip: roundAngle(plane.dip), dipDirection: roundAzimuth(strike + 90) };
+}
+
+export function roundLine(line: Line): Line {
+  return { trend: roundAzimuth(line.trend), plunge: roundAngle(line.plunge) };
+}
+
+export function computePole({ strike, dip }: StrikeDip): Line {
+  return { trend: normalizeAzimuth(strike - 90), plunge: 90 - dip };
+}
+
+export function computePlaneFromPole({ trend, plunge }: Line): StrikeDip {
+  return { strike: normalizeAzimuth(trend + 90), dip: 90 - plunge };
+}
+
+export function getStrikeVector(plane: StrikeDip): Vector {
+  return convertLineToVector({ trend: plane.strike, plunge: 0 });
+}
+
+export function getDownDipVector(plane: StrikeDip): Vector {
+  return convertLineToVector({ trend: plane.strike + 90, plunge: plane.dip });
+}
+
+/** Returns the angle between the line and the plane, in [0, 90]. */
+export function computeMisfit(plane: StrikeDip, line: Line): number {
+  const sine = computeDotProduct(
+    convertLineToVector(computePole(plane)),
+    convertLineToVector(line),
+  );
+  return toDegrees(Math.asin(Math.min(1, Math.abs(sine))));
+}
+
+export function isLineInPlane(plane: StrikeDip, line: Line): boolean {
+  return computeMisfit(plane, line) <= MAX_MISFIT_DEG;
+}
+
+/**
+ * Returns the angle from the strike to the line, in [0, 180]. Returns null when the plane is
+ * horizontal or the line is more than 3° off the plane.
+ */
+export function computeRake(plane: StrikeDip, line: Line): number | null {
+  if (isHorizontal(plane.dip) || !isLineInPlane(plane, line)) return null;
+
+  const lineVector = convertLineToVector(line);
+  const alongStrike = computeDotProduct(lineVector, getStrikeVector(plane));
+  // A level line just up-dip of the plane has a slightly negative down-dip component.
+  const downDip = Math.abs(computeDotProduct(lineVector, getDownDipVector(plane)));
+  return toDegrees(Math.atan2(downDip, alongStrike));
+}
+
+/** Returns the line in the plane at rakeDeg from the strike. */
+export function computeLineFromRake(plane: StrikeDip, rakeDeg: number): Line {
+  const rakeRad = toRadians(rakeDeg);
+
+  return convertVectorToLine(
+    addVectors(
+      scaleVector(getStrikeVector(plane), Math.cos(rakeRad)),
+      scaleVector(getDownDipVector(plane), Math.sin(rakeRad)),
+    ),
+  );
+}
