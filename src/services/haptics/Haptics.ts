@@ -1,0 +1,4 @@
+export interface Haptics {
+  signalSuccess(): Promise<void>;
+  signalError(): Promise<void>;
+}

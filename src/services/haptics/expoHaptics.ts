@@ -1,0 +1,8 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+import type { Haptics } from './Haptics';
+
+export const expoHaptics: Haptics = {
+  signalSuccess: () => notificationAsync(NotificationFeedbackType.Success),
+  signalError: () => notificationAsync(NotificationFeedbackType.Error),
+};
