@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { type ColorName, TEXT_VARIANTS } from '@/src/constants/theme';
+import { useLayout } from '@/src/hooks/useLayout';
+
+import { Overline } from '../ui/Overline';
+import { Text } from '../ui/Text';
+
+export interface Readout {
+  value: string;
+  description: string;
+}
+
+interface ReadoutCardProps {
+  label: string;
+  color?: ColorName;
+  /** Null until the sensors give a reading. */
+  readout: Readout | null;
+  /** The value is shown, but will not be saved. */
+  isDimmed?: boolean;
+}
+
+export function ReadoutCard({ label, color, readout, isDimmed = false }: ReadoutCardProps) {
+  const { hasTwoPanes, fontScale } = useLayout();
+  const { value, description } = readout ?? { value: '– –', description: 'No reading' };
+  const numberVariant = hasTwoPanes ? 'display' : 'readout';
+  const wordVariant = hasTwoPanes ? 'readout' : 'title';
+  const { lineHeight, maxScale } = TEXT_VARIANTS[numberVariant];
+  const isWord = /^[A-Z]/.test(value);
+
+  return (
+    <View
+      accessible
+      className={`grow justify-center rounded-card border border-border ${hasTwoPanes ? 'py-3 pl-5' : 'py-2 pl-3.5'} ${isDimmed ? 'bg-background' : 'bg-surface'}`}
+    >
+      <Overline color={isDimmed ? 'secondary' : color}>{label}</Overline>
+      {/* The height is fixed, because "Horizontal" needs a smaller font than a number. */}
+      <View
+        className="justify-center"
+        style={{ height: lineHeight * Math.min(fontScale, maxScale) }}
+      >
+        <Text
+          variant={isWord ? wordVariant : numberVariant}
+          weight={isDimmed ? 'regular' : 'bold'}
+          color={isDimmed || !readout ? 'secondary' : 'text'}
+          isNumeric
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="tracking-[-0.5px]"
+        >
+          {value}
+        </Text>
+      </View>
+      <Text
+        variant={hasTwoPanes ? 'label' : 'caption'}
+        color="secondary"
+        isNumeric
+        numberOfLines={1}
+      >
+        {isDimmed ? 'Won’t be saved' : description}
+      </Text>
+    </View>
+  );
+}
