@@ -1,0 +1,3 @@
+import { CAPTURE_SCENES } from './captureScenes';
+
+export const ALL_SCENES = [...CAPTURE_SCENES];
