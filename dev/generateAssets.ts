@@ -39,15 +39,51 @@ const IMAGES = {
   'splash-icon': `${createBackground(230)}<g transform="scale(.92)">${MARK}</g>`,
 };
 
+/** Drawn for an azimuth of 0. KML rotates them by each placemark's heading. */
+const KML_ICON_PATHS = {
+  plane: 'M0-400V400M0 0H190',
+  verticalPlane: 'M0-400V400M-170 0H170',
+  horizontalPlane: 'M-240 0A240 240 0 1 0 240 0A240 240 0 1 0-240 0H240M0-240V240',
+  line: 'M0 400V-400M-130-190L0-400L130-190',
+  point: 'M-160 0A160 160 0 1 0 160 0A160 160 0 1 0-160 0',
+};
+
+const GRID_TILE = `
+  <rect x="-512" y="-512" width="1024" height="1024" fill="#e3e5e3"/>
+  <path d="${range(-510, 512, 256)
+    .map((offset) => `M${offset}-512v1024M-512 ${offset}h1024`)
+    .join('')}" stroke="#cdd1ce" stroke-width="4"/>`;
+
+function writeJson(path: string, value: object): void {
+  writeFileSync(path, `${JSON.stringify(value, null, 2)}\n`);
+}
+
 async function writeImages(): Promise<void> {
   const browser = await chromium.launch(launchOptions);
-  const page = await browser.newPage({ viewport: { width: ICON_SIZE_PX, height: ICON_SIZE_PX } });
-  for (const [name, content] of Object.entries(IMAGES)) {
+  const page = await browser.newPage();
+
+  async function renderPng(content: string, sizePx: number): Promise<Buffer> {
+    await page.setViewportSize({ width: sizePx, height: sizePx });
     await page.setContent(
       `<body style="margin:0"><svg style="display:block" viewBox="-512 -512 1024 1024">${content}</svg>`,
     );
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+    return page.screenshot({ omitBackground: true });
   }
+
+  for (const [name, content] of Object.entries(IMAGES)) {
+    writeFileSync(`assets/${name}.png`, await renderPng(content, ICON_SIZE_PX));
+  }
+
+  const kmlIcons: Record<string, string> = {};
+  for (const [name, path] of Object.entries(KML_ICON_PATHS)) {
+    const content = `<g fill="none" stroke-linecap="round" stroke-linejoin="round">
+      <path d="${path}" stroke="#000" stroke-width="128"/><path d="${path}" stroke="#fff" stroke-width="64"/></g>`;
+    kmlIcons[name] = (await renderPng(content, 64)).toString('base64');
+  }
+  writeJson('assets/kml-icons.json', kmlIcons);
+
+  const gridTile = await renderPng(GRID_TILE, 256);
+  writeJson('assets/grid-tile.json', { pngBase64: gridTile.toString('base64') });
   await browser.close();
 }
 
