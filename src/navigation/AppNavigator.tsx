@@ -5,7 +5,12 @@ import type { ComponentType } from 'react';
 
 import { useLayout } from '@/src/hooks/useLayout';
 import { useTheme } from '@/src/hooks/useTheme';
+import { AddReadingScreen } from '@/src/screens/AddReadingScreen';
 import { CompassScreen } from '@/src/screens/CompassScreen';
+import { EditRecordScreen } from '@/src/screens/EditRecordScreen';
+import { ProjectDetailScreen } from '@/src/screens/ProjectDetailScreen';
+import { ProjectPickerScreen } from '@/src/screens/ProjectPickerScreen';
+import { ProjectsScreen } from '@/src/screens/ProjectsScreen';
 import { SettingsScreen } from '@/src/screens/SettingsScreen';
 import { TheodoliteScreen } from '@/src/screens/TheodoliteScreen';
 
@@ -18,12 +23,17 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const TABS: { name: TabName; rootScreen: ComponentType }[] = [
   { name: 'Compass', rootScreen: CompassScreen },
   { name: 'Theodolite', rootScreen: TheodoliteScreen },
+  { name: 'Projects', rootScreen: ProjectsScreen },
 ];
 
 function TabStack({ rootScreen }: { rootScreen: ComponentType }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="TabRoot" component={rootScreen} />
+      <Stack.Screen name="ProjectPicker" component={ProjectPickerScreen} />
+      <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+      <Stack.Screen name="EditRecord" component={EditRecordScreen} />
+      <Stack.Screen name="AddReading" component={AddReadingScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );

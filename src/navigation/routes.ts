@@ -1,8 +1,9 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabName = 'Compass' | 'Theodolite' | 'Projects' | 'Stereonet' | 'Map';
 
-export type TabParamList = Record<TabName, undefined>;
+export type TabParamList = Record<TabName, NavigatorScreenParams<StackParamList>>;
 
 /** Every tab has its own stack of these screens, so the tab bar stays visible on all of them. */
 export type StackParamList = {

@@ -8,9 +8,9 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value extends string> {
   label: string;
   /** The text of each option, in display order. */
-  options: Record<Value, string>;
+  options: Record<NoInfer<Value>, string>;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string>({

@@ -78,3 +78,15 @@ export function formatAltitude({ altitude, altitudeDatum }: RecordLocation): str
   const altitudeM = Math.round(altitude);
   return `${formatInteger(Math.abs(altitudeM))} m ${altitudeM < 0 ? 'below' : 'above'} ${datum}`;
 }
+
+/** Returns "Low accuracy · Edited", one of the two, or "". */
+export function formatQualityMarks({ isLowAccuracy, editedAt }: RecordDraft): string {
+  return [isLowAccuracy && 'Low accuracy', editedAt !== null && 'Edited']
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** True north is the norm, and has no mark. */
+export function formatNorthMark({ northRef }: RecordDraft): string {
+  return northRef === 'magnetic' ? 'Magnetic N' : '';
+}
