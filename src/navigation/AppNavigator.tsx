@@ -12,6 +12,7 @@ import { ProjectDetailScreen } from '@/src/screens/ProjectDetailScreen';
 import { ProjectPickerScreen } from '@/src/screens/ProjectPickerScreen';
 import { ProjectsScreen } from '@/src/screens/ProjectsScreen';
 import { SettingsScreen } from '@/src/screens/SettingsScreen';
+import { StereonetScreen } from '@/src/screens/StereonetScreen';
 import { TheodoliteScreen } from '@/src/screens/TheodoliteScreen';
 
 import type { StackParamList, TabName, TabParamList } from './routes';
@@ -24,6 +25,7 @@ const TABS: { name: TabName; rootScreen: ComponentType }[] = [
   { name: 'Compass', rootScreen: CompassScreen },
   { name: 'Theodolite', rootScreen: TheodoliteScreen },
   { name: 'Projects', rootScreen: ProjectsScreen },
+  { name: 'Stereonet', rootScreen: StereonetScreen },
 ];
 
 function TabStack({ rootScreen }: { rootScreen: ComponentType }) {

@@ -46,7 +46,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${classes} ${className}`}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control px-3.5 py-2 ${classes} ${className}`}
     >
       {isBusy && <ActivityIndicator color={palette[color]} aria-hidden />}
       {!isBusy && icon && <Icon name={icon} color={color} />}
