@@ -4,8 +4,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 
 import { App } from './src/App';
+import { NativeMapSurface } from './src/components/map/surfaces/NativeMapSurface';
+import { TileMapSurface } from './src/components/map/surfaces/TileMapSurface';
 import { createExpoCaptureSound } from './src/services/audio/createExpoCaptureSound';
 import { openExpoConnection } from './src/services/database/openExpoConnection';
 import { createExpoDisplay } from './src/services/display/createExpoDisplay';
@@ -15,6 +18,12 @@ import { createExpoSensorSource } from './src/services/sensors/createExpoSensorS
 import type { Services } from './src/services/Services';
 import { expoFileSharer } from './src/services/sharing/expoFileSharer';
 import { viewShotRasterizer } from './src/services/sharing/viewShotRasterizer';
+import { createExpoTileStore } from './src/services/tiles/createExpoTileStore';
+import { createHttpTileSource } from './src/services/tiles/createHttpTileSource';
+
+// On Android, react-native-maps crashes without a Google Maps key, even with custom tiles only.
+const canUseNativeMap =
+  Platform.OS === 'ios' || Boolean(process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY);
 
 const services: Services = {
   sensorSource: createExpoSensorSource(),
@@ -27,6 +36,13 @@ const services: Services = {
   display: createExpoDisplay(),
   fileSharer: expoFileSharer,
   viewRasterizer: viewShotRasterizer,
+  tileSource: createHttpTileSource({
+    urlTemplate:
+      process.env.EXPO_PUBLIC_TILE_URL_TEMPLATE || 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
+    attribution: process.env.EXPO_PUBLIC_TILE_ATTRIBUTION || '© OpenStreetMap contributors',
+  }),
+  tileStore: createExpoTileStore(),
+  MapSurface: canUseNativeMap ? NativeMapSurface : TileMapSurface,
 };
 
 registerRootComponent(() => createElement(App, { services }));

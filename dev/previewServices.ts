@@ -2,14 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import noop from 'lodash/noop';
 
+import { TileMapSurface } from '@/src/components/map/surfaces/TileMapSurface';
 import { createExpoCaptureSound } from '@/src/services/audio/createExpoCaptureSound';
 import { expoHaptics } from '@/src/services/haptics/expoHaptics';
 import type { Services } from '@/src/services/Services';
+import { createFakeTileStore } from '@/test/fakes/createFakeTileStore';
 
 import { downloadFileSharer } from './browser/downloadFileSharer';
 import { openPreviewConnection } from './browser/previewDatabase';
 import { svgViewRasterizer } from './browser/svgViewRasterizer';
-import { locationProvider, sensorSource } from './simulator/simulatedDevice';
+import { locationProvider, sensorSource, tileSource } from './simulator/simulatedDevice';
 
 export const previewServices: Services = {
   sensorSource,
@@ -22,4 +24,7 @@ export const previewServices: Services = {
   display: { hideSplashScreen: noop, acquireWakeLock: () => noop },
   fileSharer: downloadFileSharer,
   viewRasterizer: svgViewRasterizer,
+  tileSource,
+  tileStore: createFakeTileStore(),
+  MapSurface: TileMapSurface,
 };

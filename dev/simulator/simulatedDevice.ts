@@ -1,11 +1,14 @@
 import { createFakeLocationProvider, DEFAULT_FIX } from '@/test/fakes/createFakeLocationProvider';
+import { createFakeTileSource } from '@/test/fakes/createFakeTileSource';
 
 import { applyFontScale } from '../browser/applyFontScale';
+import { drawTerrainTile } from '../browser/drawTerrainTile';
 import { createFakeSensorSource } from '../sensors/createFakeSensorSource';
 import { getSimulatorState, simulatorStateAtom, simulatorStore } from './simulatorState';
 
 export const sensorSource = createFakeSensorSource();
 export const locationProvider = createFakeLocationProvider();
+export const tileSource = createFakeTileSource(drawTerrainTile);
 
 const LOCATIONS = {
   fixed: { access: 'granted', fix: DEFAULT_FIX },
@@ -23,6 +26,7 @@ function applySimulatorState(): void {
   sensorSource.headingAccuracy = state.headingAccuracy;
   sensorSource.isEmitting = state.sensors === 'emitting';
   sensorSource.interfaceRotationDeg = window.innerWidth > window.innerHeight ? 270 : 0;
+  tileSource.connection = state.tiles;
   Object.assign(locationProvider, LOCATIONS[state.location]);
 }
 

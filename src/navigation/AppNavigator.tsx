@@ -8,6 +8,7 @@ import { useTheme } from '@/src/hooks/useTheme';
 import { AddReadingScreen } from '@/src/screens/AddReadingScreen';
 import { CompassScreen } from '@/src/screens/CompassScreen';
 import { EditRecordScreen } from '@/src/screens/EditRecordScreen';
+import { MapScreen } from '@/src/screens/MapScreen';
 import { ProjectDetailScreen } from '@/src/screens/ProjectDetailScreen';
 import { ProjectPickerScreen } from '@/src/screens/ProjectPickerScreen';
 import { ProjectsScreen } from '@/src/screens/ProjectsScreen';
@@ -26,6 +27,7 @@ const TABS: { name: TabName; rootScreen: ComponentType }[] = [
   { name: 'Theodolite', rootScreen: TheodoliteScreen },
   { name: 'Projects', rootScreen: ProjectsScreen },
   { name: 'Stereonet', rootScreen: StereonetScreen },
+  { name: 'Map', rootScreen: MapScreen },
 ];
 
 function TabStack({ rootScreen }: { rootScreen: ComponentType }) {

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { currentFixAtom } from '@/src/atoms/location';
 import { settingsAtom } from '@/src/atoms/settings';
 import { MeasurementForm } from '@/src/components/form/MeasurementForm';
-import { SettingRow } from '@/src/components/settings/SettingRow';
-import { ListCard } from '@/src/components/ui/ListCard';
+import { Card } from '@/src/components/ui/Card';
 import { Screen } from '@/src/components/ui/Screen';
+import { Section } from '@/src/components/ui/Section';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { formatRecordAngles, formatRecordLocation } from '@/src/domain/format/formatRecord';
@@ -48,20 +48,20 @@ export function AddReadingScreen({ route }: ScreenProps<'AddReading'>) {
 
   return (
     <Screen header={<StackHeader title="Add reading" />}>
-      <MeasurementForm form={form}>
-        <ListCard>
-          <SettingRow
-            icon="navigate-outline"
-            title="Your compass reads from"
-            description="Angles are saved as you type them"
-          >
+      <MeasurementForm
+        form={form}
+        northField={
+          <Section title="Your compass reads from">
             <SegmentedControl
               label="North reference"
               options={NORTH_REF_LABELS}
               value={northRef}
               onChange={setNorthRef}
             />
-          </SettingRow>
+          </Section>
+        }
+      >
+        <Card>
           <SwitchRow
             icon="location-outline"
             title="Attach current location"
@@ -69,7 +69,7 @@ export function AddReadingScreen({ route }: ScreenProps<'AddReading'>) {
             value={isLocationAttached}
             onChange={setIsLocationAttached}
           />
-        </ListCard>
+        </Card>
       </MeasurementForm>
     </Screen>
   );

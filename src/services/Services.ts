@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { CaptureSound } from './audio/CaptureSound';
 import type { SqlConnection } from './database/SqlConnection';
 import type { Display } from './display/Display';
@@ -7,6 +9,9 @@ import type { SensorSource } from './sensors/SensorSource';
 import type { KeyValueStore } from './settings/KeyValueStore';
 import type { FileSharer } from './sharing/FileSharer';
 import type { ViewRasterizer } from './sharing/ViewRasterizer';
+import type { MapSurfaceProps } from './tiles/MapSurface';
+import type { TileSource } from './tiles/TileSource';
+import type { TileStore } from './tiles/TileStore';
 
 /** The device capabilities that an entry point passes to <App>. */
 export interface Services {
@@ -20,4 +25,7 @@ export interface Services {
   display: Display;
   fileSharer: FileSharer;
   viewRasterizer: ViewRasterizer;
+  tileSource: TileSource;
+  tileStore: TileStore;
+  MapSurface: ComponentType<MapSurfaceProps>;
 }

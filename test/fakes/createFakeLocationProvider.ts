@@ -6,7 +6,7 @@ const FIX_INTERVAL_MS = 1000;
 /** Without a timestamp, each emitted fix has the current time. */
 type FakeFix = Omit<LocationFix, 'timestamp'> & { timestamp?: number };
 
-/** 33T 512345E 5043210N. */
+/** In UTM, 33T 512345E 5043196N. */
 export const DEFAULT_FIX: FakeFix = {
   lat: 45.542188,
   lon: 15.158126,

@@ -12,7 +12,7 @@ import type { MeasurementKind } from '@/src/domain/records/types';
 import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
 import { useTheme } from '@/src/hooks/useTheme';
 
-import { CenteredLayer } from '../capture/CenteredLayer';
+import { CenteredLayer } from '../ui/CenteredLayer';
 import { CenteredSvg } from '../ui/CenteredSvg';
 import { Text } from '../ui/Text';
 import { BubbleLevel } from './BubbleLevel';

@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 
 import { useTheme } from '@/src/hooks/useTheme';
 
-import { CenteredLayer } from '../capture/CenteredLayer';
+import { CenteredLayer } from '../ui/CenteredLayer';
 import { CenteredSvg } from '../ui/CenteredSvg';
 import type { DialPartProps } from './DialCard';
 

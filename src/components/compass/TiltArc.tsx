@@ -8,7 +8,7 @@ import { createRadialLinesPath } from '@/src/domain/drawing/svgPath';
 import type { MeasurementKind } from '@/src/domain/records/types';
 import { useTheme } from '@/src/hooks/useTheme';
 
-import { CenteredLayer } from '../capture/CenteredLayer';
+import { CenteredLayer } from '../ui/CenteredLayer';
 import { CenteredSvg } from '../ui/CenteredSvg';
 import { SvgLabel } from '../ui/SvgLabel';
 import type { DialPartProps } from './DialCard';

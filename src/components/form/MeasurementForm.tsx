@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { LINE_NOTATION_LABEL } from '@/src/domain/format/formatAngles';
 import { MEASUREMENT_KIND_LABELS } from '@/src/domain/format/formatRecord';
 import {
@@ -62,7 +64,12 @@ function LineSection({ form }: SectionProps) {
   );
 }
 
-export function MeasurementForm({ form, children }: RecordFormLayoutProps<MeasurementFormValues>) {
+interface MeasurementFormProps extends RecordFormLayoutProps<MeasurementFormValues> {
+  /** Shown above the angles, whose meaning depends on it. */
+  northField?: ReactNode;
+}
+
+export function MeasurementForm({ form, northField, children }: MeasurementFormProps) {
   const { values, updateValues } = form;
 
   const fields = (
@@ -75,6 +82,7 @@ export function MeasurementForm({ form, children }: RecordFormLayoutProps<Measur
           updateValues({ ...synchronizeLineFields(values), kind, lineNotation: 'trend', rake: '' })
         }
       />
+      {northField}
       {values.kind !== 'line' && <PlaneSection form={form} />}
       {values.kind !== 'plane' && <LineSection form={form} />}
       <TextField label="Label" {...getFieldProps(form, 'label')} />

@@ -18,7 +18,7 @@ interface ProjectCardProps {
 }
 
 export function ProjectCard({ project, isHighlighted, onPress, onOpenMenu }: ProjectCardProps) {
-  const { hasLargeText } = useLayout();
+  const { hasLargeText, hasTwoPanes } = useLayout();
 
   return (
     <View
@@ -26,10 +26,13 @@ export function ProjectCard({ project, isHighlighted, onPress, onOpenMenu }: Pro
     >
       <Touchable
         onPress={onPress}
-        className="min-h-[76px] flex-1 flex-row items-center gap-3 py-3 pl-3.5"
+        className="min-h-[76px] flex-1 flex-row items-center gap-3 py-3 pl-3"
       >
         {!hasLargeText && (
-          <IconBadge icon={project.isActive ? 'folder' : 'folder-outline'} size={44} />
+          <IconBadge
+            icon={project.isActive ? 'folder' : 'folder-outline'}
+            size={hasTwoPanes ? 36 : 44}
+          />
         )}
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center gap-x-2">
@@ -38,7 +41,7 @@ export function ProjectCard({ project, isHighlighted, onPress, onOpenMenu }: Pro
             </Text>
             {project.isActive && <Chip label="Active" tone="primary" />}
           </View>
-          <Text variant="label" color="secondary">
+          <Text variant={hasTwoPanes ? 'caption' : 'label'} color="secondary">
             {formatProjectSummary(project)}
           </Text>
         </View>

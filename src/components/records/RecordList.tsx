@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { FieldRecord } from '@/src/domain/records/types';
@@ -9,12 +9,13 @@ import { RecordRow } from './RecordRow';
 
 interface RecordListProps {
   records: FieldRecord[];
+  header?: ReactNode;
   selectedId?: string;
   onSelect(recordId: string): void;
 }
 
 /** Fills the available height, and scrolls to a record that was selected outside of the list. */
-export function RecordList({ records, selectedId, onSelect }: RecordListProps) {
+export function RecordList({ records, header, selectedId, onSelect }: RecordListProps) {
   const list = useRef<FlashListRef<FieldRecord>>(null);
   const pressedId = useRef<string>(undefined);
 
@@ -29,6 +30,7 @@ export function RecordList({ records, selectedId, onSelect }: RecordListProps) {
     <Card className="min-h-28 grow">
       {/* Absolute, because the list needs a bounded height to virtualise its rows. */}
       <View className="absolute inset-0">
+        {header}
         <FlashList
           ref={list}
           data={records}

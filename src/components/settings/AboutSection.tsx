@@ -1,11 +1,14 @@
 import { APP_VERSION } from '@/src/constants/app';
+import { useServices } from '@/src/hooks/useServices';
 
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
 export function AboutSection() {
+  const { tileSource } = useServices();
   const credits = [
+    `Map: ${tileSource.attribution}.`,
     'Declination: World Magnetic Model 2025, by NOAA NCEI and the British Geological Survey.',
     'Inter typeface by Rasmus Andersson. Icons by Ionic.',
   ];

@@ -36,7 +36,7 @@ export function StereonetView({ measurements, projectName }: StereonetViewProps)
   const details = (
     <>
       {isEmpty && (
-        <HintCard message="Planes and lines appear here as you capture them.">
+        <HintCard message="Capture a plane or a line to plot it here.">
           <OpenCompassButton />
         </HintCard>
       )}

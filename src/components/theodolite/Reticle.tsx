@@ -11,7 +11,7 @@ import { createRadialLinesPath } from '@/src/domain/drawing/svgPath';
 import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
 import { useTheme } from '@/src/hooks/useTheme';
 
-import { CenteredLayer } from '../capture/CenteredLayer';
+import { CenteredLayer } from '../ui/CenteredLayer';
 import { CenteredSvg } from '../ui/CenteredSvg';
 import { ScaleSegment, SEGMENT_SPAN_DEG } from './ScaleSegment';
 

@@ -18,7 +18,7 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
   return (
     <ScrollArea contentClassName="items-center justify-center p-6">
-      <View className="w-full max-w-[360px] items-center gap-2">
+      <View className="w-full max-w-[290px] items-center gap-2">
         <IconBadge icon={icon} tone={tone} size={72} />
         <Text variant="subheading" weight="semibold" className="mt-2 text-center">
           {title}

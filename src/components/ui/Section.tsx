@@ -13,11 +13,9 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ title, color, children }: SectionProps) {
   return (
     <View className="gap-2">
-      <View className="px-1">
-        <Overline role="heading" color={color}>
-          {title}
-        </Overline>
-      </View>
+      <Overline role="heading" color={color}>
+        {title}
+      </Overline>
       {children}
     </View>
   );

@@ -58,7 +58,7 @@ export function TextField({
           onFocus={() => handleFocusChange(true)}
           onBlur={() => handleFocusChange(false)}
           // A line height would misalign single-line text on iOS, so `text-input` has none.
-          className={`w-0 grow pl-3 font-inter-medium text-input text-text outline-none ${suffix ? '' : 'pr-3'} ${inputProps.multiline ? 'min-h-24 py-3' : 'min-h-[46px] py-1'}`}
+          className={`w-0 grow pl-3 font-inter-medium text-input text-text outline-none ${suffix ? '' : 'pr-3'} ${inputProps.multiline ? 'min-h-[72px] py-3' : 'min-h-[46px] py-1'}`}
           {...inputProps}
         />
         {suffix}

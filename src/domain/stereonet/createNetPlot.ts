@@ -64,7 +64,7 @@ export function createNetPlot(items: PlottedMeasurement[]): NetPlot {
     ({ strike, dip }) => `${strike}/${dip}`,
   );
   // Symbols shrink as they multiply, so that clusters keep their shape.
-  const symbolRadius = Math.round(clamp(700 / (planes.length + lines.length) ** 0.25, 60, 220));
+  const symbolRadius = Math.round(clamp(700 / (planes.length + lines.length) ** 0.25, 60, 190));
 
   function createSymbolPaths(symbolLines: Line[], createPath: typeof createDotPath): string[] {
     const distinctLines = mergeCoincidentLines(symbolLines, Math.min(symbolRadius / 2, 40));

@@ -2,17 +2,18 @@ import range from 'lodash/range';
 
 import type { Point } from '../drawing/points';
 import { toRadians } from '../orientation/angles';
-import { getDownDipVector, getStrikeVector } from '../orientation/planeGeometry';
+import { getDownDipVector, getStrikeVector, isHorizontal } from '../orientation/planeGeometry';
 import type { Line, StrikeDip, Vector } from '../orientation/types';
 import { convertLineToVector } from '../orientation/vector';
 
 // The net is a lower-hemisphere, equal-angle projection of radius 1, with x east and y north.
 
 const SAMPLE_STEP_DEG = 2;
-const HALF_TURN_SAMPLES = range(0, 181, SAMPLE_STEP_DEG).map((angleDeg) => ({
+const FULL_TURN_SAMPLES = range(0, 361, SAMPLE_STEP_DEG).map((angleDeg) => ({
   cos: Math.cos(toRadians(angleDeg)),
   sin: Math.sin(toRadians(angleDeg)),
 }));
+const HALF_TURN_SAMPLES = FULL_TURN_SAMPLES.slice(0, 180 / SAMPLE_STEP_DEG + 1);
 
 function projectVector({ east, north, up }: Vector): Point {
   return { x: east / (1 - up), y: north / (1 - up) };
@@ -27,8 +28,10 @@ export function projectEqualAngle(line: Line): Point {
 export function sampleGreatCircle(plane: StrikeDip): Point[] {
   const strike = getStrikeVector(plane);
   const downDip = getDownDipVector(plane);
+  // A horizontal plane follows the whole rim.
+  const samples = isHorizontal(plane.dip) ? FULL_TURN_SAMPLES : HALF_TURN_SAMPLES;
 
-  return HALF_TURN_SAMPLES.map(({ cos, sin }) =>
+  return samples.map(({ cos, sin }) =>
     projectVector({
       east: strike.east * cos + downDip.east * sin,
       north: strike.north * cos + downDip.north * sin,
@@ -48,14 +51,21 @@ export function sampleSmallCircle(coneAngleDeg: number): Point[] {
 }
 
 /**
- * A great circle projects to a circle of radius sec(dip), centred tan(dip) up-dip of the origin.
- * This form of the distance to that circle stays finite at dip 90.
+ * A great circle projects to an arc of radius sec(dip), centred tan(dip) up-dip of the origin.
+ * Lengths from that centre are multiplied by cos(dip), which keeps them finite at dip 90.
  */
 export function computeGreatCircleDistance({ x, y }: Point, { strike, dip }: StrikeDip): number {
+  const strikeRad = toRadians(strike);
+  const alongStrike = x * Math.sin(strikeRad) + y * Math.cos(strikeRad);
+  const downDip = x * Math.cos(strikeRad) - y * Math.sin(strikeRad);
   const cosDip = Math.cos(toRadians(dip));
   const sinDip = Math.sin(toRadians(dip));
-  const dipX = sinDip * Math.cos(toRadians(strike));
-  const dipY = -sinDip * Math.sin(toRadians(strike));
-  const power = cosDip * (x * x + y * y - 1) + 2 * (x * dipX + y * dipY);
-  return Math.abs(power) / (Math.hypot(cosDip * x + dipX, cosDip * y + dipY) + 1);
+  const downDipFromCenter = cosDip * downDip + sinDip;
+  const distanceFromCenter = Math.hypot(cosDip * alongStrike, downDipFromCenter);
+
+  const isBeyondArc = downDipFromCenter < 0 || Math.abs(alongStrike) > distanceFromCenter;
+  if (isBeyondArc && !isHorizontal(dip)) return Math.hypot(Math.abs(alongStrike) - 1, downDip);
+
+  const power = cosDip * (x * x + y * y - 1) + 2 * sinDip * downDip;
+  return Math.abs(power) / (distanceFromCenter + 1);
 }

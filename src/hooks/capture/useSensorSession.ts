@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useStore } from 'jotai';
 import { useEffect, useRef } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
@@ -13,7 +12,7 @@ import {
 import { averageReadings } from '@/src/domain/capture/sensorReading';
 import { type SensorSession, startSensorSession } from '@/src/services/sensors/startSensorSession';
 
-import { useIsAppActive } from '../useIsAppActive';
+import { useIsScreenActive } from '../useIsScreenActive';
 import { useServices } from '../useServices';
 
 const READOUT_INTERVAL_MS = 100;
@@ -40,8 +39,7 @@ export function useSensorSession<Pose>(
 ): SensorAccess & { pose: SharedValue<Pose> } {
   const { sensorSource, display } = useServices();
   const store = useStore();
-  const isFocused = useIsFocused();
-  const isRunning = useIsAppActive() && isFocused;
+  const isRunning = useIsScreenActive();
   const sessionRef = useRef<SensorSession | null>(null);
   const pose = useSharedValue(computePose(INITIAL_ORIENTATION, 0));
 

@@ -1,0 +1,120 @@
+import { useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { planeNotationAtom } from '@/src/atoms/settings';
+import type { Size } from '@/src/domain/drawing/points';
+import { fitCamera, revealPoint } from '@/src/domain/map/camera';
+import { clusterPoints } from '@/src/domain/map/clusterPoints';
+import { createMapItems, type MapItem } from '@/src/domain/map/mapItems';
+import {
+  getClusterZoom,
+  getExpansionCamera,
+  selectVisibleClusters,
+} from '@/src/domain/map/visibleClusters';
+import type { ProjectRecords } from '@/src/domain/records/types';
+import { useFocusedFix } from '@/src/hooks/map/useFocusedFix';
+import { useMapCamera } from '@/src/hooks/map/useMapCamera';
+import { useMapSelection } from '@/src/hooks/map/useMapSelection';
+import { useTileLayer } from '@/src/hooks/map/useTileLayer';
+import { useLayout } from '@/src/hooks/useLayout';
+import { useServices } from '@/src/hooks/useServices';
+
+import {
+  countClusterRecords,
+  createAccuracyCircle,
+  createClusterMarker,
+  createPositionMarker,
+} from './createMarkers';
+import { MapControls } from './MapControls';
+import { MapNotices } from './MapNotices';
+import { ScaleAndAttribution } from './ScaleAndAttribution';
+import { SelectionPanel } from './SelectionPanel';
+
+// The distances from the map's edge within which the selection panel can cover a symbol.
+const SIDE_PANEL_CLEARANCE = 420;
+const BOTTOM_PANEL_CLEARANCE = 340;
+
+interface MapCanvasProps {
+  records: ProjectRecords;
+  size: Size;
+}
+
+/** The map surface with its markers, notices and controls. */
+export function MapCanvas({ records, size }: MapCanvasProps) {
+  const { hasTwoPanes } = useLayout();
+  const { MapSurface } = useServices();
+  const notation = useAtomValue(planeNotationAtom);
+  const fix = useFocusedFix();
+  const { items, omittedCount } = useMemo(() => createMapItems(records), [records]);
+  const selection = useMapSelection(items);
+  const { camera, requestedCamera, moveCamera, handleCameraChange } = useMapCamera(
+    items,
+    fix,
+    size,
+  );
+  const tileLayer = useTileLayer(camera, size);
+  const clusterZoom = getClusterZoom(camera.zoom, size);
+  const clusters = useMemo(
+    () => clusterPoints(items, clusterZoom).map(countClusterRecords),
+    [clusterZoom, items],
+  );
+
+  function openCluster(points: MapItem[]): void {
+    const expansionCamera = getExpansionCamera(points, camera, size);
+    if (expansionCamera) return moveCamera(expansionCamera);
+
+    selection.selectItems(points);
+    const maxOffset = hasTwoPanes
+      ? { x: size.width / 2 - SIDE_PANEL_CLEARANCE, y: Infinity }
+      : { x: Infinity, y: size.height / 2 - BOTTOM_PANEL_CLEARANCE };
+    moveCamera(revealPoint(camera, points[0], maxOffset));
+  }
+
+  const markers = selectVisibleClusters(clusters, camera, size).map((cluster) => ({
+    ...createClusterMarker(cluster, selection.itemIds, notation),
+    onPress: () => openCluster(cluster.points),
+  }));
+
+  const hasSelection = selection.records.length > 0;
+  const panel = hasSelection && <SelectionPanel selection={selection} isSidePanel={hasTwoPanes} />;
+
+  return (
+    <>
+      <MapSurface
+        size={size}
+        requestedCamera={requestedCamera}
+        tileLayer={tileLayer}
+        markers={fix ? [createPositionMarker(fix), ...markers] : markers}
+        accuracyCircle={fix && createAccuracyCircle(fix)}
+        onCameraChange={handleCameraChange}
+        onBackgroundPress={() => selection.selectItems([])}
+      />
+      <View pointerEvents="box-none" className="absolute inset-0 gap-2 p-3">
+        <View pointerEvents="box-none" className="shrink flex-row justify-center gap-3">
+          <MapNotices
+            isOffline={tileLayer.hasFailure}
+            isEmpty={items.length === 0}
+            omittedCount={omittedCount}
+          />
+          {hasTwoPanes && panel && (
+            <View pointerEvents="box-none" className="ml-auto w-[350px]">
+              {panel}
+            </View>
+          )}
+        </View>
+        <View pointerEvents="box-none" className="grow flex-row items-end justify-between gap-2">
+          <ScaleAndAttribution camera={camera} />
+          <MapControls
+            camera={camera}
+            isRow={!hasTwoPanes && hasSelection}
+            canFit={items.length > 0}
+            onFit={() => moveCamera(fitCamera(items, size))}
+            onMove={moveCamera}
+          />
+        </View>
+        {!hasTwoPanes && panel}
+      </View>
+    </>
+  );
+}
