@@ -32,6 +32,8 @@ export interface MeasurementFormValues {
   trend: string;
   plunge: string;
   rake: string;
+  /** The plane and rake text at the time that rake was derived from trend and plunge. */
+  derivedRakeKey?: string;
   label: string;
   notes: string;
 }
@@ -73,6 +75,17 @@ function parsePlane(values: MeasurementFormValues): Result<Plane> {
   return { fields: roundPlane({ strike, dip: fields.dip }), errors };
 }
 
+function parseTrendAndPlunge(values: MeasurementFormValues): Result<Line> {
+  return combineResults<Line>({
+    trend: parseAngle(values.trend, 'trend'),
+    plunge: parseAngle(values.plunge, 'plunge'),
+  });
+}
+
+function getRakeKey({ planeAzimuth, dip, rake }: MeasurementFormValues): string {
+  return [planeAzimuth, dip, rake].join('/');
+}
+
 function parseRake(text: string, plane: Plane | null): Result<Line> {
   if (plane && isHorizontal(plane.dip)) {
     return { fields: null, errors: { rake: 'A horizontal plane has no rake. Enter a trend.' } };
@@ -84,12 +97,11 @@ function parseRake(text: string, plane: Plane | null): Result<Line> {
 
 function parseLine(values: MeasurementFormValues): Result<Line> {
   if (values.kind === 'plane') return { fields: null, errors: {} };
-  if (isRakeInput(values)) return parseRake(values.rake, parsePlane(values).fields);
 
-  return combineResults<Line>({
-    trend: parseAngle(values.trend, 'trend'),
-    plunge: parseAngle(values.plunge, 'plunge'),
-  });
+  // A rake that was only displayed must not move the line by its rounding.
+  return isRakeInput(values) && values.derivedRakeKey !== getRakeKey(values)
+    ? parseRake(values.rake, parsePlane(values).fields)
+    : parseTrendAndPlunge(values);
 }
 
 export function parseMeasurementForm(values: MeasurementFormValues): Result<MeasurementFields> {
@@ -119,19 +131,22 @@ export function getFormMisfit(values: MeasurementFormValues): number | null {
   return plane && line && !isLineInPlane(plane, line) ? computeMisfit(plane, line) : null;
 }
 
+function writeLine(values: MeasurementFormValues, line: Line | null): MeasurementFormValues {
+  return line ? { ...values, trend: String(line.trend), plunge: String(line.plunge) } : values;
+}
+
 /** Writes the typed line into the fields of the other notation, before those are shown. */
 export function synchronizeLineFields(values: MeasurementFormValues): MeasurementFormValues {
-  const line = parseLine(values).fields;
-  if (!line) return values;
-  if (isRakeInput(values)) {
-    return { ...values, trend: String(line.trend), plunge: String(line.plunge) };
-  }
+  if (isRakeInput(values)) return writeLine(values, parseLine(values).fields);
+
   const rakeDeg = getFormRake(values);
-  return { ...values, rake: rakeDeg === null ? '' : String(roundAngle(rakeDeg)) };
+  if (rakeDeg === null) return { ...values, rake: '', derivedRakeKey: undefined };
+  const rake = String(roundAngle(rakeDeg));
+  return { ...values, rake, derivedRakeKey: getRakeKey({ ...values, rake }) };
 }
 
 /** Moves the line onto the typed plane, at rakeDeg from its strike. */
 export function applyRake(values: MeasurementFormValues, rakeDeg: number): MeasurementFormValues {
-  const rakeValues = { ...values, lineNotation: 'rake', rake: rakeDeg.toFixed(1) } as const;
-  return { ...synchronizeLineFields(rakeValues), lineNotation: values.lineNotation };
+  const plane = parsePlane(values).fields;
+  return writeLine(values, plane && roundLine(computeLineFromRake(plane, rakeDeg)));
 }

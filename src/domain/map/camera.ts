@@ -41,8 +41,8 @@ function findShortestInterval(sortedX: Float64Array): { start: number; length: n
 export function fitCamera(points: readonly Coordinates[], viewport: Size): MapCamera {
   const worldPoints = points.map(convertToWorld);
   const horizontal = findShortestInterval(new Float64Array(worldPoints.map(({ x }) => x)).sort());
-  const top = worldPoints.reduce((min, { y }) => Math.min(min, y), 1);
-  const bottom = worldPoints.reduce((max, { y }) => Math.max(max, y), 0);
+  const top = worldPoints.reduce((min, { y }) => Math.min(min, y), Infinity);
+  const bottom = worldPoints.reduce((max, { y }) => Math.max(max, y), -Infinity);
   const worldSize = Math.min(
     Math.max(1, viewport.width - 2 * FIT_PADDING) / horizontal.length,
     Math.max(1, viewport.height - 2 * FIT_PADDING) / (bottom - top),

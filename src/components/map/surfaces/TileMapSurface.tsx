@@ -30,13 +30,14 @@ interface AnchoredLayerProps extends PropsWithChildren<Point> {
   radius: number;
   /** The zoom at which the content has its layout size. Without it, the content never scales. */
   nativeZoom?: number;
+  testID?: string;
 }
 
 /**
  * Keeps its content at the world point x, y. The offset is computed in JavaScript, because native
  * transforms are float32 and the world is up to 2²⁷ points wide.
  */
-function AnchoredLayer({ camera, x, y, radius, nativeZoom, children }: AnchoredLayerProps) {
+function AnchoredLayer({ camera, x, y, radius, nativeZoom, testID, children }: AnchoredLayerProps) {
   const style = useAnimatedStyle(() => {
     const zoom = camera.zoom.get();
     const offset = computeScreenOffset({ x, y }, { x: camera.x.get(), y: camera.y.get() }, zoom);
@@ -45,7 +46,7 @@ function AnchoredLayer({ camera, x, y, radius, nativeZoom, children }: AnchoredL
   });
 
   return (
-    <CenteredLayer radius={radius} style={style} pointerEvents="box-none">
+    <CenteredLayer radius={radius} style={style} pointerEvents="box-none" testID={testID}>
       {children}
     </CenteredLayer>
   );
@@ -171,6 +172,7 @@ export function TileMapSurface({
         {markers.map((marker) => (
           <AnchoredLayer
             key={marker.key}
+            testID="map-marker"
             camera={camera}
             {...convertToWorld(marker)}
             radius={marker.radius}
