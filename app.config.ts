@@ -11,10 +11,10 @@ const config: ExpoConfig = {
   version,
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
-    userInterfaceStyle: 'automatic',
     config: { usesNonExemptEncryption: false },
     // iPads get all four orientations from supportsTablet. Android phones are locked at run time.
     infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },

@@ -21,7 +21,7 @@ export default defineConfig({
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {
-        command: `npm run export:preview && npx expo serve dev --port ${PORT}`,
+        command: `npm run export:preview && npx expo serve dev/dist --port ${PORT}`,
         cwd: __dirname,
         env: { EXPO_OFFLINE: '1' },
         port: PORT,

@@ -4,9 +4,11 @@ const { PALETTES, TEXT_VARIANTS } = require('./src/constants/theme');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./src/**/*.{ts,tsx}', './dev/simulator/**/*.tsx'],
+  content: ['./src/{components,navigation,screens}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Phones have no CSS reset, so the preview has none either.
+  corePlugins: { preflight: false },
   theme: {
     colors: {
       transparent: 'transparent',

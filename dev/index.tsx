@@ -2,6 +2,7 @@ import '../global.css';
 
 import { registerRootComponent } from 'expo';
 import { useAtomValue } from 'jotai';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/src/App';
 
@@ -11,6 +12,8 @@ import { SimulatorPanel } from './simulator/SimulatorPanel';
 import { simulatorStore } from './simulator/simulatorState';
 
 window.simulator = simulator;
+// Detaches inactive tabs, which is the default on iOS and Android.
+enableScreens();
 
 function Preview() {
   const launchCount = useAtomValue(launchCountAtom, { store: simulatorStore });

@@ -11,6 +11,8 @@ export const downloadFileSharer: FileSharer = {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(blob);
     link.download = fileName;
+    // The benchmarks detect a finished export by this element.
+    document.body.append(link);
     link.click();
   },
 };

@@ -21,9 +21,15 @@ export async function emulateDevice(page: Page, { width, height, insets }: Devic
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-/** Shrinks the app as the keyboard does on a phone, without changing the window size. */
+/**
+ * Shrinks the app as the keyboard does on a phone, without changing the window size. A browser has
+ * no keyboard events, so this also hides the bottom tabs, as TabBar does on those events.
+ */
 export async function emulateKeyboard(page: Page) {
   await page.addStyleTag({
-    content: 'body { background: #8b9099 } #root { height: 64% !important }',
+    content: `
+      body { background: #8b9099 }
+      #root { height: 60% !important }
+      @media (max-width: 767px) { [role='tablist'] { display: none !important } }`,
   });
 }

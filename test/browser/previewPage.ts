@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, type Page } from '@playwright/test';
 
 import type { SampleProject } from '@/dev/samples/sampleDrafts';
@@ -44,4 +46,12 @@ export function restartWithProjects(page: Page, projects: SampleProject[]) {
     (json) => window.simulator.restartWithProjects(JSON.parse(json)),
     JSON.stringify(projects),
   );
+}
+
+export async function downloadFile(page: Page, buttonName: string | RegExp): Promise<Buffer> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
+  return readFile(await download.path());
 }

@@ -47,6 +47,8 @@ export function ScrollArea({
       ref={scrollView}
       className={className}
       contentContainerClassName="grow"
+      // Lets a hardware keyboard scroll content that has no controls.
+      tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
