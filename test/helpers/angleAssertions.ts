@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import mapValues from 'lodash/mapValues';
 
 /** Returns a matcher for each value, to within 0.005. */

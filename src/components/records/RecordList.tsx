@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { FieldRecord } from '@/src/domain/records/types';
 
 import { Card } from '../ui/Card';
+import { VirtualList } from '../ui/VirtualList';
 import { RecordRow } from './RecordRow';
 
 interface RecordListProps {
@@ -31,12 +32,10 @@ export function RecordList({ records, header, selectedId, onSelect }: RecordList
       {/* Absolute, because the list needs a bounded height to virtualise its rows. */}
       <View className="absolute inset-0">
         {header}
-        <FlashList
+        <VirtualList
           ref={list}
           data={records}
           extraData={selectedId}
-          nestedScrollEnabled
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <RecordRow
               record={item}

@@ -27,7 +27,9 @@ interface NetLayersProps {
 /** The grid, the rim and the data. Memoised, so that a highlight does not render it again. */
 export const NetLayers = memo(function NetLayers({ plot, layers, lineWidth }: NetLayersProps) {
   const { palette } = useTheme();
-  const greatCircleOpacity = clamp(3 / Math.sqrt(plot.greatCircleItems.size), 0.1, 0.9);
+  // Many great circles are fainter and thinner: their density stays legible, and lines of at most
+  // one pixel rasterise much faster.
+  const sparseness = 1 / Math.sqrt(plot.greatCircleItems.size);
 
   function renderPaths(layerName: LayerName) {
     return plot.paths[layerName].map((path, index) => <Path key={index} d={path} />);
@@ -59,8 +61,8 @@ export const NetLayers = memo(function NetLayers({ plot, layers, lineWidth }: Ne
           testID="net-planes"
           fill="none"
           stroke={palette.primary}
-          strokeOpacity={greatCircleOpacity}
-          strokeWidth={lineWidth * (0.5 + 1.3 * greatCircleOpacity)}
+          strokeOpacity={clamp(4 * sparseness, 0.22, 0.8)}
+          strokeWidth={lineWidth * clamp(8 * sparseness, 0.35, 1.4)}
         >
           {renderPaths('planes')}
         </G>

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { useCallback, useMemo, useRef, useState } from 'react';
@@ -10,6 +10,7 @@ import type { FieldRecord } from '@/src/domain/records/types';
 import { useLayout } from '@/src/hooks/useLayout';
 import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
 
+import { VirtualList } from '../ui/VirtualList';
 import { type TableColumn, TIME_COLUMN } from './tableColumns';
 import { TableHeader, type TableSort } from './TableHeader';
 import { TableRow } from './TableRow';
@@ -67,12 +68,7 @@ export function RecordTable<Item extends FieldRecord>({
         <ScrollView horizontal bounces={false} persistentScrollbar>
           <View style={{ width: contentWidth, height: size.height }}>
             <TableHeader columns={sizedColumns} sort={sort} onChangeSort={changeSort} />
-            <FlashList
-              ref={list}
-              data={sortedRecords}
-              renderItem={renderRow}
-              maintainVisibleContentPosition={{ disabled: true }}
-            />
+            <VirtualList ref={list} data={sortedRecords} renderItem={renderRow} />
           </View>
         </ScrollView>
       )}

@@ -17,7 +17,7 @@ export const FRACTION_DIGIT_COUNTS: Partial<Record<ColumnType, number>> = {
 };
 
 /** Values that several columns of one row share. */
-interface RowContext {
+export interface RowContext {
   projectName: string;
   utm: UtmCoordinates | null;
 }

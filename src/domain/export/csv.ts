@@ -1,11 +1,10 @@
 import type { FieldRecord, Measurement } from '../records/types';
 import {
-  type CellValue,
   type Column,
-  type ColumnType,
   createRowContext,
   FRACTION_DIGIT_COUNTS,
   MEASUREMENT_COLUMNS,
+  type RowContext,
 } from './columns';
 import { createDocument, type ExportDocument, formatDocument } from './exportDocument';
 
@@ -21,14 +20,20 @@ function formatText(text: string): string {
   return QUOTING_PATTERN.test(text) ? `"${inertText.replaceAll('"', '""')}"` : inertText;
 }
 
-function formatCell(value: CellValue, type: ColumnType): string {
-  if (value === null) return '';
-  if (typeof value === 'string') return type === 'text' ? formatText(value) : value;
-  if (typeof value === 'boolean') return value ? 'true' : 'false';
+function createCellFormatter<Item>({ type, getValue }: Column<Item>) {
+  const fractionDigitCount = FRACTION_DIGIT_COUNTS[type];
 
-  const text = value.toFixed(FRACTION_DIGIT_COUNTS[type]);
-  const isNegativeZero = value < 0 && Number(text) === 0;
-  return isNegativeZero ? text.slice(1) : text;
+  return function formatCell(record: Item, context: RowContext): string {
+    const value = getValue(record, context);
+    if (typeof value === 'number') {
+      const text = value.toFixed(fractionDigitCount);
+      const isNegativeZero = value < 0 && Number(text) === 0;
+      return isNegativeZero ? text.slice(1) : text;
+    }
+    if (typeof value === 'boolean') return value ? 'true' : 'false';
+    if (!value) return '';
+    return type === 'text' ? formatText(value) : value;
+  };
 }
 
 export function createCsvDocument<Item extends FieldRecord>(
@@ -36,14 +41,13 @@ export function createCsvDocument<Item extends FieldRecord>(
   records: readonly Item[],
   projectName: string,
 ): ExportDocument {
+  const cellFormatters = columns.map(createCellFormatter);
+
   return createDocument(records, {
     header: BYTE_ORDER_MARK + columns.map((column) => column.name).join() + LINE_END,
     formatRecord(record) {
       const context = createRowContext(record, projectName);
-      const cells = columns.map((column) =>
-        formatCell(column.getValue(record, context), column.type),
-      );
-      return cells.join() + LINE_END;
+      return cellFormatters.map((formatCell) => formatCell(record, context)).join() + LINE_END;
     },
   });
 }

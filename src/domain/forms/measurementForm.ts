@@ -4,7 +4,7 @@ import {
   computeMisfit,
   computeRake,
   isHorizontal,
-  isLineInPlane,
+  MAX_MISFIT_DEG,
   roundLine,
   roundPlane,
 } from '../orientation/planeGeometry';
@@ -128,7 +128,8 @@ export function getFormRake(values: MeasurementFormValues): number | null {
 export function getFormMisfit(values: MeasurementFormValues): number | null {
   const plane = parsePlane(values).fields;
   const line = parseLine(values).fields;
-  return plane && line && !isLineInPlane(plane, line) ? computeMisfit(plane, line) : null;
+  const misfitDeg = plane && line ? computeMisfit(plane, line) : 0;
+  return misfitDeg > MAX_MISFIT_DEG ? misfitDeg : null;
 }
 
 function writeLine(values: MeasurementFormValues, line: Line | null): MeasurementFormValues {

@@ -8,16 +8,19 @@ import { normalizeSignedAngle, toDegrees, toRadians } from '../orientation/angle
 
 export const TILE_SIZE = 256;
 
-const MAX_SIN_LAT = Math.tanh(Math.PI);
+const MAX_LAT = 85.051128;
+const FULL_TURN_RAD = 2 * Math.PI;
 
 export function convertToWorld({ lat, lon }: Coordinates): Point {
-  const sinLat = Math.min(MAX_SIN_LAT, Math.max(-MAX_SIN_LAT, Math.sin(toRadians(lat))));
-  return { x: lon / 360 + 0.5, y: 0.5 - Math.atanh(sinLat) / (2 * Math.PI) };
+  const x = lon / 360 + 0.5;
+  if (lat > MAX_LAT) return { x, y: 0 };
+  if (lat < -MAX_LAT) return { x, y: 1 };
+  return { x, y: 0.5 - Math.atanh(Math.sin(toRadians(lat))) / FULL_TURN_RAD };
 }
 
 export function convertFromWorld({ x, y }: Point): Coordinates {
   return {
-    lat: toDegrees(Math.asin(Math.tanh(2 * Math.PI * (0.5 - y)))),
+    lat: toDegrees(Math.asin(Math.tanh(FULL_TURN_RAD * (0.5 - y)))),
     lon: normalizeSignedAngle((x - 0.5) * 360),
   };
 }

@@ -1,16 +1,11 @@
 import { normalizeAzimuth, roundAngle, roundAzimuth, toDegrees, toRadians } from './angles';
 import type { Line, Plane, StrikeDip, Vector } from './types';
-import {
-  addVectors,
-  computeDotProduct,
-  convertLineToVector,
-  convertVectorToLine,
-  scaleVector,
-} from './vector';
+import { addVectors, convertLineToVector, convertVectorToLine, scaleVector } from './vector';
 
 const MIN_INCLINATION_DEG = 0.5;
 const MAX_INCLINATION_DEG = 89.5;
-const MAX_MISFIT_DEG = 3;
+/** A line at a larger angle to a plane does not lie in it. */
+export const MAX_MISFIT_DEG = 3;
 
 /** inclinationDeg is a dip or a plunge. */
 export function isHorizontal(inclinationDeg: number): boolean {
@@ -48,17 +43,29 @@ export function getDownDipVector(plane: StrikeDip): Vector {
   return convertLineToVector({ trend: plane.strike + 90, plunge: plane.dip });
 }
 
-/** Returns the angle between the line and the plane, in [0, 90]. */
-export function computeMisfit(plane: StrikeDip, line: Line): number {
-  const sine = computeDotProduct(
-    convertLineToVector(computePole(plane)),
-    convertLineToVector(line),
-  );
-  return toDegrees(Math.asin(Math.min(1, Math.abs(sine))));
+/** Returns the line's angle out of the plane, and the rake of its projection onto the plane. */
+function resolveLine(plane: StrikeDip, line: Line): { misfitDeg: number; rakeDeg: number } {
+  // In this frame, north is along the strike and east is the dip direction.
+  const { east, north, up } = convertLineToVector({
+    trend: line.trend - plane.strike,
+    plunge: line.plunge,
+  });
+  const dipRad = toRadians(plane.dip);
+  const sinDip = Math.sin(dipRad);
+  const cosDip = Math.cos(dipRad);
+  const outOfPlane = Math.abs(east * sinDip + up * cosDip);
+  // A level line just up-dip of the plane has a slightly negative down-dip component.
+  const downDip = Math.abs(east * cosDip - up * sinDip);
+
+  return {
+    misfitDeg: toDegrees(Math.asin(Math.min(1, outOfPlane))),
+    rakeDeg: toDegrees(Math.atan2(downDip, north)),
+  };
 }
 
-export function isLineInPlane(plane: StrikeDip, line: Line): boolean {
-  return computeMisfit(plane, line) <= MAX_MISFIT_DEG;
+/** Returns the angle between the line and the plane, in [0, 90]. */
+export function computeMisfit(plane: StrikeDip, line: Line): number {
+  return resolveLine(plane, line).misfitDeg;
 }
 
 /**
@@ -66,13 +73,8 @@ export function isLineInPlane(plane: StrikeDip, line: Line): boolean {
  * horizontal or the line is more than 3° off the plane.
  */
 export function computeRake(plane: StrikeDip, line: Line): number | null {
-  if (isHorizontal(plane.dip) || !isLineInPlane(plane, line)) return null;
-
-  const lineVector = convertLineToVector(line);
-  const alongStrike = computeDotProduct(lineVector, getStrikeVector(plane));
-  // A level line just up-dip of the plane has a slightly negative down-dip component.
-  const downDip = Math.abs(computeDotProduct(lineVector, getDownDipVector(plane)));
-  return toDegrees(Math.atan2(downDip, alongStrike));
+  const { misfitDeg, rakeDeg } = resolveLine(plane, line);
+  return isHorizontal(plane.dip) || misfitDeg > MAX_MISFIT_DEG ? null : rakeDeg;
 }
 
 /** Returns the line in the plane at rakeDeg from the strike. */

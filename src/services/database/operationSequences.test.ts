@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSampleMeasurement, createSampleShot } from '@/dev/samples/sampleDrafts';
 import type { FieldRecord } from '@/src/domain/records/types';

@@ -66,19 +66,27 @@ function getColumnValues(record: FieldRecord): SqlValue[] {
   return values.map((value) => (typeof value === 'boolean' ? Number(value) : value));
 }
 
+/** SQLite stores booleans as 0 and 1. Converts the row in place. */
+function restoreBooleans<Row extends FieldRecord>(row: Row): Row {
+  row.isLowAccuracy = Boolean(row.isLowAccuracy);
+  return row;
+}
+
 async function selectRecords<Type extends RecordType>(
   connection: SqlConnection,
   table: Type,
   clauses: string,
   parameters: SqlValue[],
 ): Promise<RecordOfType<Type>[]> {
-  const records = await connection.getAllAsync<RecordOfType<Type>>(
-    `SELECT * FROM ${table} ${clauses}`,
+  // One JSON string crosses from SQLite to JavaScript faster than a value per cell.
+  const fields = TABLE_COLUMNS[table].map((column) => `'${column}', ${column}`);
+  const [{ json }] = await connection.getAllAsync<{ json: string }>(
+    `SELECT json_group_array(json_object(${fields.join()})) AS json
+    FROM (SELECT * FROM ${table} ${clauses})`,
     parameters,
   );
-  // SQLite stores booleans as 0 and 1.
-  for (const record of records) record.isLowAccuracy = Boolean(record.isLowAccuracy);
-  return records;
+  const records: RecordOfType<Type>[] = JSON.parse(json);
+  return records.map(restoreBooleans);
 }
 
 export async function selectRecord(
@@ -86,8 +94,12 @@ export async function selectRecord(
   recordId: string,
 ): Promise<FieldRecord | null> {
   for (const table of ['measurements', 'shots'] as const) {
-    const records = await selectRecords(connection, table, 'WHERE id = ?', [recordId]);
-    if (records.length > 0) return records[0];
+    // Not through JSON, which keeps 15 significant digits: updateRecord writes this record back.
+    const record = await connection.getFirstAsync<FieldRecord>(
+      `SELECT * FROM ${table} WHERE id = ?`,
+      [recordId],
+    );
+    if (record) return restoreBooleans(record);
   }
   return null;
 }
