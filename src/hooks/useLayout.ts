@@ -3,13 +3,15 @@ import { useWindowDimensions } from 'react-native';
 const MIN_TWO_PANE_WIDTH = 600;
 const MIN_RAIL_WIDTH = 768;
 const MIN_LARGE_FONT_SCALE = 1.2;
+/** The width that two readouts need beside each other, at the default text size. */
+const MIN_ROW_WIDTH = 336;
 
 interface Layout {
   hasTwoPanes: boolean;
   /** The two panes are beside each other. In a tall window they are stacked. */
   isSideBySide: boolean;
   hasRail: boolean;
-  /** Controls that share a row at the default text size each take their own. */
+  /** The text is large for the window, so controls that normally share a row are stacked. */
   hasLargeText: boolean;
   fontScale: number;
 }
@@ -23,7 +25,7 @@ export function useLayout(): Layout {
     hasTwoPanes,
     isSideBySide: hasTwoPanes && width > height,
     hasRail: width >= MIN_RAIL_WIDTH,
-    hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
+    hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE || width < MIN_ROW_WIDTH * fontScale,
     fontScale,
   };
 }

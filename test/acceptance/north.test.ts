@@ -69,6 +69,12 @@ describe('manual declination', () => {
     await selectOption('Manual');
   }
 
+  it('starts from the model’s value', async () => {
+    await openManualDeclination();
+
+    expect(screen.getByLabelText('Declination')).toHaveDisplayValue('4.9');
+  });
+
   it('accepts a west declination from a keypad without a minus key', async () => {
     await openManualDeclination();
 
@@ -84,7 +90,7 @@ describe('manual declination', () => {
     ['1', '12', '120'].forEach((text) => typeText('Declination', text));
 
     expect(screen.getByText('Declination must be between −90 and 90')).toBeOnTheScreen();
-    expect(screen.getByText('0.0°')).toBeOnTheScreen();
+    expect(screen.getByText('4.9° E')).toBeOnTheScreen();
   });
 });
 

@@ -1,11 +1,11 @@
 // Replaces react-native-maps with plain views that keep the props they are given.
 import { Component } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import type { MapViewProps, Region } from 'react-native-maps';
 
 export default class MapView extends Component<MapViewProps> {
   componentDidMount() {
-    this.props.onMapReady?.();
+    if (Platform.OS === 'android') this.props.onMapReady?.();
   }
 
   animateToRegion(region: Region) {

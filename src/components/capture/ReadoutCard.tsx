@@ -34,10 +34,10 @@ export function ReadoutCard({ label, color, readout, isDimmed = false }: Readout
       className={`grow justify-center rounded-card border border-border ${hasTwoPanes ? 'py-3 pl-5' : 'py-2 pl-3.5'} ${isDimmed ? 'bg-background' : 'bg-surface'}`}
     >
       <Overline color={isDimmed ? 'secondary' : color}>{label}</Overline>
-      {/* The height is fixed, because "Horizontal" needs a smaller font than a number. */}
+      {/* "Horizontal" needs a smaller font than a number, and must not change the height. */}
       <View
         className="justify-center"
-        style={{ height: lineHeight * Math.min(fontScale, maxScale) }}
+        style={{ minHeight: lineHeight * Math.min(fontScale, maxScale) }}
       >
         <Text
           variant={isWord ? wordVariant : numberVariant}
@@ -45,7 +45,7 @@ export function ReadoutCard({ label, color, readout, isDimmed = false }: Readout
           color={isDimmed || !readout ? 'secondary' : 'text'}
           isNumeric
           numberOfLines={1}
-          adjustsFontSizeToFit
+
           className="tracking-[-0.5px]"
         >
           {value}

@@ -68,7 +68,8 @@ export function MapCanvas({ records, size }: MapCanvasProps) {
     const maxOffset = hasTwoPanes
       ? { x: size.width / 2 - SIDE_PANEL_CLEARANCE, y: Infinity }
       : { x: Infinity, y: size.height / 2 - BOTTOM_PANEL_CLEARANCE };
-    moveCamera(revealPoint(camera, points[0], maxOffset));
+    const pannedCamera = revealPoint(camera, points[0], maxOffset);
+    if (pannedCamera) moveCamera(pannedCamera);
   }
 
   const markers = selectVisibleClusters(clusters, camera, size).map((cluster) => ({

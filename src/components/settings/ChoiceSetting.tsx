@@ -15,11 +15,14 @@ type ChoiceName =
 interface ChoiceSettingProps<Name extends ChoiceName> extends PropsWithChildren<ListRowProps> {
   name: Name;
   options: Record<Settings[Name], string>;
+  /** Returns other settings to change together with the choice. */
+  getRelatedChanges?(value: Settings[Name]): Partial<Settings>;
 }
 
 export function ChoiceSetting<Name extends ChoiceName>({
   name,
   options,
+  getRelatedChanges,
   children,
   ...rowProps
 }: ChoiceSettingProps<Name>) {
@@ -32,7 +35,7 @@ export function ChoiceSetting<Name extends ChoiceName>({
         label={rowProps.title}
         options={options}
         value={settings[name]}
-        onChange={(value) => updateSettings({ [name]: value })}
+        onChange={(value) => updateSettings({ ...getRelatedChanges?.(value), [name]: value })}
       />
       {children}
     </SettingRow>

@@ -6,6 +6,8 @@ import { settingsAtom } from '@/src/atoms/settings';
 import { formatDeclination } from '@/src/domain/format/formatAngles';
 import { isMagneticModelExpired } from '@/src/domain/north/magneticModel';
 import { NORTH_REF_LABELS } from '@/src/domain/north/northReference';
+import type { Settings } from '@/src/domain/settings/settings';
+import { parseAngle } from '@/src/domain/validation/parseAngle';
 
 import { Chip } from '../ui/Chip';
 import { ListCard } from '../ui/ListCard';
@@ -15,7 +17,7 @@ import { ChoiceSetting } from './ChoiceSetting';
 import { ManualDeclinationField } from './ManualDeclinationField';
 
 export function NorthSection() {
-  const { northRef, declinationMode } = useAtomValue(settingsAtom);
+  const { northRef, declinationMode, declinationDeg: manualDeg } = useAtomValue(settingsAtom);
   const declinationDeg = useAtomValue(declinationAtom);
   const hasCurrentFix = useAtomValue(hasCurrentFixAtom);
   const isManual = declinationMode === 'manual';
@@ -26,6 +28,12 @@ export function NorthSection() {
       return 'No position in the last 24 hours, so readings are magnetic. Choose Manual to enter it.';
     }
     return `World Magnetic Model at your ${hasCurrentFix ? 'current' : 'last known'} position`;
+  }
+
+  /** Manual mode starts from the model's value, because its default of 0 would be wrong. */
+  function getInitialManualValue(): Partial<Settings> {
+    const { value } = parseAngle(String(declinationDeg), 'declination');
+    return manualDeg === 0 && value !== undefined ? { declinationDeg: value } : {};
   }
 
   return (
@@ -41,6 +49,7 @@ export function NorthSection() {
         <ChoiceSetting
           name="declinationMode"
           options={{ auto: 'Automatic', manual: 'Manual' }}
+          getRelatedChanges={getInitialManualValue}
           icon="magnet-outline"
           title="Magnetic declination"
           description={describeSource()}

@@ -71,10 +71,16 @@ export function getDefaultCamera(
   };
 }
 
-/** Pans until point is at most maxOffset points right of and below the centre of the viewport. */
-export function revealPoint(camera: MapCamera, point: Coordinates, maxOffset: Point): MapCamera {
+/** Pans until point is at most maxOffset right of and below the centre. Returns null if it is. */
+export function revealPoint(
+  camera: MapCamera,
+  point: Coordinates,
+  maxOffset: Point,
+): MapCamera | null {
   const center = convertToWorld(camera);
   const offset = computeScreenOffset(convertToWorld(point), center, camera.zoom);
+  if (offset.x <= maxOffset.x && offset.y <= maxOffset.y) return null;
+
   const worldSize = getWorldSize(camera.zoom);
   const x = center.x + Math.max(0, offset.x - maxOffset.x) / worldSize;
   const y = center.y + Math.max(0, offset.y - maxOffset.y) / worldSize;

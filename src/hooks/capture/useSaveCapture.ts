@@ -29,7 +29,7 @@ export function useSaveCapture(): (capture: PendingCapture) => Promise<boolean> 
 
     showToast({
       tone: 'success',
-      message: `Saved ${angles}${record.isLowAccuracy ? ' (low accuracy)' : ''}`,
+      message: `Saved ${angles}${record.isLowAccuracy ? '\nLow accuracy' : ''}`,
       action: { label: 'Undo', onPress: undoCapture },
     });
   }

@@ -60,7 +60,9 @@ export function useSensorSession<Pose>(
     const timer = setInterval(() => {
       const readings = session.getRecentReadings(store.get(averagingMsAtom));
       store.set(atoms.liveReadingAtom, readings.length > 0 ? averageReadings(readings) : null);
-      store.set(atoms.isUnavailableAtom, session.isTimedOut());
+      // Only a reading clears the state, so it does not flicker when the tab regains focus.
+      if (readings.length > 0) store.set(atoms.isUnavailableAtom, false);
+      else if (session.isTimedOut()) store.set(atoms.isUnavailableAtom, true);
     }, READOUT_INTERVAL_MS);
 
     return () => {

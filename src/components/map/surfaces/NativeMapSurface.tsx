@@ -83,7 +83,8 @@ export function NativeMapSurface({
 }: MapSurfaceProps) {
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => convertCameraToRegion(requestedCamera, size.width));
-  const [isReady, setIsReady] = useState(false);
+  // Android ignores commands until onMapReady. iOS emits that event only when its base map renders.
+  const [isReady, setIsReady] = useState(Platform.OS === 'ios');
 
   const moveCamera = useEffectEvent(() =>
     map.current?.animateToRegion(
