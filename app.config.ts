@@ -16,8 +16,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    // iPads get all four orientations from supportsTablet. Android phones are locked at run time.
-    infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },
+    infoPlist: {
+      // iPads get all four orientations from supportsTablet. Android phones are locked at run time.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+      // The share sheet's "Save Image" action requires this key.
+      NSPhotoLibraryAddUsageDescription: 'Dipmark saves the stereonet image that you export.',
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -1,4 +1,4 @@
-export interface RandomGenerator {
+interface RandomGenerator {
   sampleUniform(min: number, max: number): number;
   sampleNormal(mean: number, standardDeviation: number): number;
 }

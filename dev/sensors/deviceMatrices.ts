@@ -19,6 +19,13 @@ export function createDeviceMatrix(pose: DevicePose): RotationMatrix {
 }
 
 /** Returns the pose of an upright device whose back camera points along the sight. */
-export function createSightPose({ horizontalAngle, verticalAngle }: SightAngles): DevicePose {
-  return { strike: (horizontalAngle + 90) % 360, dip: 90 + verticalAngle, rake: 270 };
+export function createSightPose(
+  { horizontalAngle, verticalAngle }: SightAngles,
+  interfaceRotationDeg = 0,
+): DevicePose {
+  return {
+    strike: (horizontalAngle + 90) % 360,
+    dip: 90 + verticalAngle,
+    rake: 270 - interfaceRotationDeg,
+  };
 }

@@ -4,7 +4,12 @@ import { createFakeTileSource } from '@/test/fakes/createFakeTileSource';
 import { applyFontScale } from '../browser/applyFontScale';
 import { drawTerrainTile } from '../browser/drawTerrainTile';
 import { createFakeSensorSource } from '../sensors/createFakeSensorSource';
-import { getSimulatorState, simulatorStateAtom, simulatorStore } from './simulatorState';
+import {
+  getInterfaceRotation,
+  getSimulatorState,
+  simulatorStateAtom,
+  simulatorStore,
+} from './simulatorState';
 
 export const sensorSource = createFakeSensorSource();
 export const locationProvider = createFakeLocationProvider();
@@ -25,7 +30,7 @@ function applySimulatorState(): void {
   sensorSource.noiseDeg = state.noiseDeg;
   sensorSource.headingAccuracy = state.headingAccuracy;
   sensorSource.isEmitting = state.sensors === 'emitting';
-  sensorSource.interfaceRotationDeg = window.innerWidth > window.innerHeight ? 270 : 0;
+  sensorSource.interfaceRotationDeg = getInterfaceRotation();
   tileSource.connection = state.tiles;
   Object.assign(locationProvider, LOCATIONS[state.location]);
 }

@@ -1,5 +1,7 @@
 import { atom, createStore } from 'jotai';
 
+import type { InterfaceRotation } from '@/src/domain/orientation/types';
+
 import { createSightPose, type DevicePose } from '../sensors/deviceMatrices';
 
 export const CHOICES = {
@@ -34,10 +36,14 @@ const DEFAULT_STATE: SimulatorState = {
   fontScale: 1,
 };
 
+export function getInterfaceRotation(): InterfaceRotation {
+  return window.innerWidth > window.innerHeight ? 270 : 0;
+}
+
 const SCENARIOS = {
   empty: { hasSampleProjects: false },
   flat: { dip: 0 },
-  sighting: createSightPose({ horizontalAngle: 209.7, verticalAngle: 12 }),
+  sighting: createSightPose({ horizontalAngle: 209.7, verticalAngle: 16 }, getInterfaceRotation()),
   calibrate: { headingAccuracy: 'low' },
   'no-sensors': { sensors: 'silent' },
   'no-fix': { location: 'searching' },

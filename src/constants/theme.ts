@@ -54,6 +54,9 @@ export const TEXT_VARIANTS = {
   body: { size: 15, lineHeight: 21, maxScale: 2 },
   label: { size: 14, lineHeight: 19, maxScale: 2 },
   caption: { size: 12, lineHeight: 16, maxScale: 2 },
+  // These three are in bars that do not scroll.
+  header: { size: 16, lineHeight: 22, maxScale: 1.3 },
+  chip: { size: 12, lineHeight: 16, maxScale: 1.5 },
   tab: { size: 11, lineHeight: 14, maxScale: 1.15 },
 };
 

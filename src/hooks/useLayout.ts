@@ -11,6 +11,8 @@ interface Layout {
   /** The two panes are beside each other. In a tall window they are stacked. */
   isSideBySide: boolean;
   hasRail: boolean;
+  /** Lists and forms are two columns. */
+  hasTwoColumns: boolean;
   /** The text is large for the window, so controls that normally share a row are stacked. */
   hasLargeText: boolean;
   fontScale: number;
@@ -20,11 +22,14 @@ interface Layout {
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const hasTwoPanes = width >= MIN_TWO_PANE_WIDTH;
+  const isSideBySide = hasTwoPanes && width > height;
+  const hasRail = width >= MIN_RAIL_WIDTH;
 
   return {
     hasTwoPanes,
-    isSideBySide: hasTwoPanes && width > height,
-    hasRail: width >= MIN_RAIL_WIDTH,
+    isSideBySide,
+    hasRail,
+    hasTwoColumns: isSideBySide || hasRail,
     hasLargeText: fontScale >= MIN_LARGE_FONT_SCALE || width < MIN_ROW_WIDTH * fontScale,
     fontScale,
   };

@@ -33,7 +33,11 @@ export function useStartup(): StartupState & { retry(): void } {
       const refreshActiveProject = async () =>
         store.set(activeProjectAtom, await repository.getActiveProject());
       await refreshActiveProject();
-      repository.subscribe(refreshActiveProject);
+      repository.subscribe(() =>
+        refreshActiveProject().catch((error: unknown) =>
+          console.warn('Failed to read the active project', error),
+        ),
+      );
       return repository;
     }
 

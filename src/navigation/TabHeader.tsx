@@ -23,7 +23,7 @@ export function TabHeader({ children }: PropsWithChildren) {
           className="min-h-12 shrink flex-row items-center gap-2 rounded-full border border-border bg-surface px-4"
         >
           <Icon name={activeProjectName ? 'folder' : 'folder-outline'} size={18} color="primary" />
-          <Text variant="subheading" weight="semibold" numberOfLines={1} className="shrink">
+          <Text variant="header" weight="semibold" numberOfLines={1} className="shrink">
             {title}
           </Text>
           <Icon name="chevron-down" size={16} color="secondary" />

@@ -20,10 +20,9 @@ import { TabHeader } from '@/src/navigation/TabHeader';
 
 export function ProjectsScreen() {
   const navigation = useNavigation();
-  const { hasTwoPanes, isSideBySide, hasRail } = useLayout();
+  const { hasTwoPanes, isSideBySide, hasRail, hasTwoColumns } = useLayout();
   const query = useProjects();
   const { sheets, openNewProjectSheet, openProjectMenu, exportCsv } = useProjectSheets();
-  const isRow = isSideBySide || hasRail;
 
   // The detail pane returns to the active project whenever that changes.
   const activeId = useAtomValue(activeProjectIdAtom);
@@ -41,8 +40,8 @@ export function ProjectsScreen() {
     const listWidthClass = isSideBySide && hasRail ? 'w-[284px]' : 'w-[42%]';
 
     return (
-      <View className={`flex-1 gap-3 px-4 ${isRow ? 'flex-row' : 'flex-col'}`}>
-        <View className={`gap-3 ${isRow ? listWidthClass : 'flex-[2]'}`}>
+      <View className={`flex-1 gap-3 px-4 ${hasTwoColumns ? 'flex-row' : 'flex-col'}`}>
+        <View className={`gap-3 ${hasTwoColumns ? listWidthClass : 'flex-[2]'}`}>
           <View className="flex-row flex-wrap items-center justify-between">
             <Text role="heading" variant="title" weight="bold">
               Projects

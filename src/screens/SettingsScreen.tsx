@@ -11,12 +11,12 @@ import { useLayout } from '@/src/hooks/useLayout';
 import { StackHeader } from '@/src/navigation/StackHeader';
 
 export function SettingsScreen() {
-  const { hasTwoPanes } = useLayout();
+  const { hasTwoColumns } = useLayout();
 
   return (
     <Screen header={<StackHeader title="Settings" />}>
       <ScrollArea contentClassName="px-4 pb-6 pt-2">
-        <Columns isStacked={!hasTwoPanes} className="gap-5">
+        <Columns isStacked={!hasTwoColumns} className="gap-5">
           <View className="gap-5">
             <NorthSection />
             <CaptureSection />

@@ -51,6 +51,7 @@ it('declares only the iOS permissions that the app uses', () => {
     'LocalNetwork',
     'LocationWhenInUse',
     'Motion',
+    'PhotoLibraryAdd',
   ]);
 });
 

@@ -24,19 +24,19 @@ export function RecordFormLayout<Values>({
   notice,
   children,
 }: RecordFormLayoutProps<Values> & { fields: ReactNode; notice?: ReactNode }) {
-  const { hasTwoPanes } = useLayout();
+  const { hasTwoColumns } = useLayout();
   const errorCount = countErrors(form.errors);
 
   return (
     <>
       <ScrollArea contentClassName="px-4 pb-5 pt-1">
-        <Columns isStacked={!hasTwoPanes} className="gap-5">
+        <Columns isStacked={!hasTwoColumns} className="gap-5">
           <View className="gap-4">{fields}</View>
           <View className="gap-4">{children}</View>
         </Columns>
       </ScrollArea>
       <View className="border-t border-border px-4 py-2">
-        <View className={`gap-2 ${hasTwoPanes ? 'w-1/2 min-w-[340px] pr-2.5' : 'w-full'}`}>
+        <View className={`gap-2 ${hasTwoColumns ? 'w-1/2 min-w-[340px] pr-2.5' : 'w-full'}`}>
           {notice}
           {errorCount > 0 && (
             <Text variant="label" weight="medium" color="danger" className="text-center">

@@ -41,7 +41,13 @@ export function LocationRow() {
               {formatLocation(location, locationFormat)}
             </Text>
             {location.accuracyM !== null && (
-              <Text variant="caption" weight="medium" color="secondary" isNumeric>
+              <Text
+                variant="caption"
+                weight="medium"
+                color="secondary"
+                isNumeric
+                className="shrink-0"
+              >
                 {formatAccuracy(location.accuracyM)}
               </Text>
             )}

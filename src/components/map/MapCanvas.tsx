@@ -42,7 +42,7 @@ interface MapCanvasProps {
 
 /** The map surface with its markers, notices and controls. */
 export function MapCanvas({ records, size }: MapCanvasProps) {
-  const { hasTwoPanes } = useLayout();
+  const { hasTwoColumns } = useLayout();
   const { MapSurface } = useServices();
   const notation = useAtomValue(planeNotationAtom);
   const fix = useFocusedFix();
@@ -65,7 +65,7 @@ export function MapCanvas({ records, size }: MapCanvasProps) {
     if (expansionCamera) return moveCamera(expansionCamera);
 
     selection.selectItems(points);
-    const maxOffset = hasTwoPanes
+    const maxOffset = hasTwoColumns
       ? { x: size.width / 2 - SIDE_PANEL_CLEARANCE, y: Infinity }
       : { x: Infinity, y: size.height / 2 - BOTTOM_PANEL_CLEARANCE };
     const pannedCamera = revealPoint(camera, points[0], maxOffset);
@@ -78,7 +78,10 @@ export function MapCanvas({ records, size }: MapCanvasProps) {
   }));
 
   const hasSelection = selection.records.length > 0;
-  const panel = hasSelection && <SelectionPanel selection={selection} isSidePanel={hasTwoPanes} />;
+  const hasBottomPanel = hasSelection && !hasTwoColumns;
+  const panel = hasSelection && (
+    <SelectionPanel selection={selection} isSidePanel={hasTwoColumns} />
+  );
 
   return (
     <>
@@ -92,13 +95,16 @@ export function MapCanvas({ records, size }: MapCanvasProps) {
         onBackgroundPress={() => selection.selectItems([])}
       />
       <View pointerEvents="box-none" className="absolute inset-0 gap-2 p-3">
-        <View pointerEvents="box-none" className="shrink flex-row justify-center gap-3">
+        <View
+          pointerEvents="box-none"
+          className={`flex-row justify-center gap-3 ${hasBottomPanel ? 'shrink-0' : 'shrink'}`}
+        >
           <MapNotices
             isOffline={tileLayer.hasFailure}
             isEmpty={items.length === 0}
             omittedCount={omittedCount}
           />
-          {hasTwoPanes && panel && (
+          {hasTwoColumns && panel && (
             <View pointerEvents="box-none" className="ml-auto w-[350px]">
               {panel}
             </View>
@@ -108,13 +114,13 @@ export function MapCanvas({ records, size }: MapCanvasProps) {
           <ScaleAndAttribution camera={camera} />
           <MapControls
             camera={camera}
-            isRow={!hasTwoPanes && hasSelection}
+            isRow={hasBottomPanel}
             canFit={items.length > 0}
             onFit={() => moveCamera(fitCamera(items, size))}
             onMove={moveCamera}
           />
         </View>
-        {!hasTwoPanes && panel}
+        {hasBottomPanel && panel}
       </View>
     </>
   );

@@ -6,6 +6,7 @@ import type { MapSelection } from '@/src/hooks/map/useMapSelection';
 import { RecordList } from '../records/RecordList';
 import { RecordSummaryCard } from '../records/RecordSummaryCard';
 import { IconButton } from '../ui/IconButton';
+import { ScrollArea } from '../ui/ScrollArea';
 import { Text } from '../ui/Text';
 
 const LIST_HEADER_HEIGHT = 52;
@@ -30,14 +31,16 @@ export function SelectionPanel({ selection, isSidePanel }: SelectionPanelProps) 
   return (
     <View className="shrink gap-2">
       {openRecord && (
-        <RecordSummaryCard
-          record={openRecord}
-          onClose={hasList ? () => setOpenRecordId(null) : clearSelection}
-        />
+        <ScrollArea className="shrink grow-0 rounded-card">
+          <RecordSummaryCard
+            record={openRecord}
+            onClose={hasList ? () => setOpenRecordId(null) : clearSelection}
+          />
+        </ScrollArea>
       )}
       {hasList && (isSidePanel || !openRecord) && (
         <View
-          className="shrink"
+          className="shrink-[100]"
           style={{ height: LIST_HEADER_HEIGHT + visibleRowCount * ROW_HEIGHT }}
         >
           <RecordList

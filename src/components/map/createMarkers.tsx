@@ -18,7 +18,7 @@ import {
   PositionSymbol,
 } from './MapSymbols';
 
-export interface CountedCluster extends Cluster<MapItem> {
+interface CountedCluster extends Cluster<MapItem> {
   recordCount: number;
 }
 

@@ -67,7 +67,7 @@ function createNameColumn<Item extends FieldRecord>(
   return {
     id: 'name',
     title,
-    width: 124,
+    width: 112,
     role: 'name',
     getSortKey: (record) => getTextSortKey(getName(record)),
     getCell: (record) => ({
@@ -134,7 +134,7 @@ export function createMeasurementColumns(
     {
       id: 'line',
       title: LINE_NOTATION_LABEL,
-      width: 102,
+      width: 100,
       role: 'angle',
       getSortKey: (record) => getOrientationSortKey(record.trend, record.plunge),
       getCell: (record) =>
@@ -153,7 +153,7 @@ export function createShotColumns(locationFormat: LocationFormat): TableColumn<T
     {
       id: 'target',
       title: 'Target',
-      width: 74,
+      width: 64,
       role: 'name',
       getSortKey: (record) => getTextSortKey(record.target),
       getCell: (record) => ({ text: record.target || null }),

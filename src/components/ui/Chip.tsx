@@ -4,7 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TINT_CLASSES, type Tone } from './tones';
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
@@ -14,7 +14,7 @@ export function Chip({ label, tone = 'secondary', icon }: ChipProps) {
   return (
     <View className={`flex-row items-center gap-1 rounded-full px-2 py-1.5 ${TINT_CLASSES[tone]}`}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="caption" weight="semibold" color={tone} isNumeric>
+      <Text variant="chip" weight="semibold" color={tone} isNumeric>
         {label}
       </Text>
     </View>

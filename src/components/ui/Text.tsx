@@ -21,6 +21,8 @@ const VARIANT_CLASSES: Record<TextVariant, string> = {
   body: 'text-body',
   label: 'text-label',
   caption: 'text-caption',
+  header: 'text-header',
+  chip: 'text-chip',
   tab: 'text-tab',
 };
 

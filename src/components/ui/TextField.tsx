@@ -7,7 +7,7 @@ import { useTheme } from '@/src/hooks/useTheme';
 import { FocusedFieldContext } from './ScrollArea';
 import { Text } from './Text';
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   label: string;
   /** Gives the label to screen readers only, where `prefix` or the placeholder names the field. */
   isLabelHidden?: boolean;

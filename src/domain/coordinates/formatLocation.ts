@@ -1,7 +1,7 @@
 import type { Coordinates, LocationFormat } from './types';
 import { convertToUtm, type UtmCoordinates } from './utm';
 
-export const NO_LOCATION_TEXT = 'no location';
+const NO_LOCATION_TEXT = 'no location';
 
 export const LOCATION_FORMAT_LABELS: Record<LocationFormat, string> = {
   latlon: 'Lat/lon',

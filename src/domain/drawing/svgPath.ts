@@ -1,6 +1,6 @@
 import { getPolarPoint, type Point } from './points';
 
-export function formatPoint({ x, y }: Point): string {
+function formatPoint({ x, y }: Point): string {
   return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 }
 

@@ -18,7 +18,7 @@ import {
 
 const MAX_DISPLAYED_KAPPA = 9999;
 
-export interface FormattedStatistic {
+interface FormattedStatistic {
   name: keyof NetStatistics;
   title: string;
   notationLabel: string;

@@ -13,7 +13,7 @@ const TEXT_RULES = {
   notes: { label: 'Notes', maxLength: MAX_NOTES_LENGTH, isRequired: false },
 };
 
-export type TextName = keyof typeof TEXT_RULES;
+type TextName = keyof typeof TEXT_RULES;
 
 /** Trims typed text and checks its length in Unicode code points. */
 export function parseText(text: string, textName: TextName): ParseResult<string> {

@@ -1,7 +1,7 @@
 import type { RotationMatrix } from '../../domain/orientation/types';
 
 /** Radians, as in the `rotation` field of a DeviceMotion payload. */
-export interface EulerAngles {
+interface EulerAngles {
   alpha: number;
   beta: number;
   gamma: number;

@@ -14,7 +14,7 @@ const MAX_NORTH_RESIDUAL_DEG = 10;
 const HYSTERESIS_WINDOW_MS = 1000;
 const HYSTERESIS_MAJORITY_RATIO = 0.8;
 
-export interface HeadingSignals {
+interface HeadingSignals {
   /** In the same device coordinates as magneticField. */
   matrix: RotationMatrix;
   magneticField: DeviceVector | null;

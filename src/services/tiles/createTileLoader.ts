@@ -26,7 +26,7 @@ export interface TileLayer {
   hasFailure: boolean;
 }
 
-export interface TileLoader {
+interface TileLoader {
   /** Loads these tiles, and cancels the downloads of all others. */
   setVisibleTiles(tiles: Tile[]): void;
 }
