@@ -43,7 +43,7 @@ export function getInterfaceRotation(): InterfaceRotation {
 const SCENARIOS = {
   empty: { hasSampleProjects: false },
   flat: { dip: 0 },
-  sighting: createSightPose({ horizontalAngle: 209.7, verticalAngle: 16 }, getInterfaceRotation()),
+  sighting: createSightPose({ horizontalAngle: 209.7, verticalAngle: 12 }, getInterfaceRotation()),
   calibrate: { headingAccuracy: 'low' },
   'no-sensors': { sensors: 'silent' },
   'no-fix': { location: 'searching' },

@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 
 /** Wraps an asynchronous action so that a second press is ignored until the first has ended. */
-export function useExclusiveAction<Parameters extends unknown[]>(
-  action: (...parameters: Parameters) => Promise<unknown>,
-): [runAction: (...parameters: Parameters) => Promise<void>, isRunning: boolean] {
+export function useExclusiveAction<Arguments extends unknown[]>(
+  action: (...parameters: Arguments) => Promise<unknown>,
+): [runAction: (...parameters: Arguments) => Promise<void>, isRunning: boolean] {
   const [isRunning, setIsRunning] = useState(false);
   // Two presses can arrive before the state has rendered.
   const isLocked = useRef(false);
 
-  async function runAction(...parameters: Parameters): Promise<void> {
+  async function runAction(...parameters: Arguments): Promise<void> {
     if (isLocked.current) return;
     isLocked.current = true;
     setIsRunning(true);

@@ -11,6 +11,7 @@ export const DEVICES = {
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   'large-phone': { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
   'small-tablet': { width: 600, height: 960, insets: { top: 24, bottom: 24 } },
+  'small-tablet-landscape': { width: 960, height: 600, insets: { top: 24, bottom: 24 } },
   'tablet-portrait': { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
   'tablet-landscape': { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
 } satisfies Record<string, Device>;

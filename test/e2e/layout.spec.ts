@@ -12,7 +12,7 @@ import {
 } from '../browser/previewPage';
 import { LONG_PROJECT_NAME } from '../scenes/Scene';
 
-const WHOLE = { ratio: 0.99 };
+const FULLY_VISIBLE = { ratio: 0.99 };
 
 for (const [deviceName, device] of Object.entries(DEVICES)) {
   test.describe(deviceName, () => {
@@ -27,8 +27,8 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
 
         await openTab(page, tab);
 
-        await expect(getField(page, lastField)).toBeInViewport(WHOLE);
-        await expect(getButton(page, 'Capture')).toBeInViewport(WHOLE);
+        await expect(getField(page, lastField)).toBeInViewport(FULLY_VISIBLE);
+        await expect(getButton(page, 'Capture')).toBeInViewport(FULLY_VISIBLE);
       });
     }
 
@@ -42,8 +42,8 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
       await getField(page, 'Label').focus();
       await emulateKeyboard(page);
 
-      await expect(getField(page, 'Label')).toBeInViewport(WHOLE);
-      await expect(getButton(page, 'Capture')).toBeInViewport(WHOLE);
+      await expect(getField(page, 'Label')).toBeInViewport(FULLY_VISIBLE);
+      await expect(getButton(page, 'Capture')).toBeInViewport(FULLY_VISIBLE);
     });
 
     test('keeps the focused field and Save above the keyboard', async ({ page }) => {
@@ -53,8 +53,8 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
       await getField(page, 'Notes').focus();
       await emulateKeyboard(page);
 
-      await expect(getField(page, 'Notes')).toBeInViewport(WHOLE);
-      await expect(getButton(page, 'Save')).toBeInViewport(WHOLE);
+      await expect(getField(page, 'Notes')).toBeInViewport(FULLY_VISIBLE);
+      await expect(getButton(page, 'Save')).toBeInViewport(FULLY_VISIBLE);
     });
 
     test('does not move Capture for a toast and a notice', async ({ page }) => {

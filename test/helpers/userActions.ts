@@ -7,11 +7,11 @@ import { advanceTime } from './deviceState';
 type Name = string | RegExp;
 
 /** Long enough for a query, a layout and the render that follows them. */
-const SETTLE_MS = 300;
+const RENDER_DELAY_MS = 300;
 
 export async function pressControl(role: string, name: Name) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(SETTLE_MS);
+  await advanceTime(RENDER_DELAY_MS);
 }
 
 export function pressButton(name: Name) {
@@ -39,5 +39,5 @@ export async function openActiveProject() {
 export async function openNewestRecord() {
   await openActiveProject();
   fireEvent.press(screen.getAllByLabelText(/, Accuracy /)[0]);
-  await advanceTime(SETTLE_MS);
+  await advanceTime(RENDER_DELAY_MS);
 }

@@ -1,8 +1,10 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, TEXT_VARIANTS } from '@/src/constants/theme';
 import { useLayout } from '@/src/hooks/useLayout';
 
+import { Columns } from '../ui/Columns';
 import { Overline } from '../ui/Overline';
 import { Text } from '../ui/Text';
 
@@ -21,17 +23,17 @@ interface ReadoutCardProps {
 }
 
 export function ReadoutCard({ label, color, readout, isDimmed = false }: ReadoutCardProps) {
-  const { hasTwoPanes, fontScale } = useLayout();
+  const { hasLargeReadouts, fontScale } = useLayout();
   const { value, description } = readout ?? { value: '– –', description: 'No reading' };
-  const numberVariant = hasTwoPanes ? 'display' : 'readout';
-  const wordVariant = hasTwoPanes ? 'readout' : 'title';
+  const numberVariant = hasLargeReadouts ? 'display' : 'readout';
+  const wordVariant = hasLargeReadouts ? 'readout' : 'title';
   const { lineHeight, maxScale } = TEXT_VARIANTS[numberVariant];
   const isWord = /^[A-Z]/.test(value);
 
   return (
     <View
       accessible
-      className={`grow justify-center rounded-card border border-border ${hasTwoPanes ? 'py-3 pl-5' : 'py-2 pl-3.5'} ${isDimmed ? 'bg-background' : 'bg-surface'}`}
+      className={`grow justify-center rounded-card border border-border ${hasLargeReadouts ? 'py-3 pl-5' : 'py-2 pl-3.5'} ${isDimmed ? 'bg-background' : 'bg-surface'}`}
     >
       <Overline color={isDimmed ? 'secondary' : color}>{label}</Overline>
       {/* "Horizontal" needs a smaller font than a number, and must not change the height. */}
@@ -52,7 +54,7 @@ export function ReadoutCard({ label, color, readout, isDimmed = false }: Readout
         </Text>
       </View>
       <Text
-        variant={hasTwoPanes ? 'label' : 'caption'}
+        variant={hasLargeReadouts ? 'label' : 'caption'}
         color="secondary"
         isNumeric
         numberOfLines={1}
@@ -60,5 +62,15 @@ export function ReadoutCard({ label, color, readout, isDimmed = false }: Readout
         {isDimmed ? 'Won’t be saved' : description}
       </Text>
     </View>
+  );
+}
+
+export function ReadoutGroup({ children }: PropsWithChildren) {
+  const { hasLargeReadouts } = useLayout();
+
+  return (
+    <Columns isStacked={hasLargeReadouts} className={hasLargeReadouts ? 'gap-3' : 'gap-2'}>
+      {children}
+    </Columns>
   );
 }

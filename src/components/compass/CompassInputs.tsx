@@ -17,11 +17,14 @@ interface CompassInputsProps {
 }
 
 export function CompassInputs({ kind, label, labelError, onChangeLabel }: CompassInputsProps) {
-  const { isSideBySide, hasTwoPanes } = useLayout();
+  const { isSideBySide, hasLargeReadouts } = useLayout();
   const updateSettings = useUpdateSettings();
 
   return (
-    <Columns isStacked={isSideBySide} className={hasTwoPanes ? 'gap-3' : 'gap-2'}>
+    <Columns
+      isStacked={isSideBySide && hasLargeReadouts}
+      className={hasLargeReadouts ? 'gap-3' : 'gap-2'}
+    >
       <SegmentedControl
         label="Measure type"
         options={MEASUREMENT_KIND_LABELS}

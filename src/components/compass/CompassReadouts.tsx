@@ -17,10 +17,8 @@ import {
 import { computeRake, roundLine, roundPlane } from '@/src/domain/orientation/planeGeometry';
 import type { MeasurementKind } from '@/src/domain/records/types';
 import type { PlaneNotation } from '@/src/domain/settings/settings';
-import { useLayout } from '@/src/hooks/useLayout';
 
-import { type Readout, ReadoutCard } from '../capture/ReadoutCard';
-import { Columns } from '../ui/Columns';
+import { type Readout, ReadoutCard, ReadoutGroup } from '../capture/ReadoutCard';
 
 function formatReadouts(
   { reading, north }: CorrectedReading,
@@ -45,13 +43,12 @@ interface CompassReadoutsProps {
 }
 
 export function CompassReadouts({ kind }: CompassReadoutsProps) {
-  const { hasTwoPanes } = useLayout();
   const notation = useAtomValue(planeNotationAtom);
   const displayedReading = useAtomValue(compassAtoms.displayedReadingAtom);
   const readouts = displayedReading && formatReadouts(displayedReading, kind, notation);
 
   return (
-    <Columns isStacked={hasTwoPanes} className={hasTwoPanes ? 'gap-3' : 'gap-2'}>
+    <ReadoutGroup>
       <ReadoutCard
         label={PLANE_NOTATION_LABELS[notation]}
         color="primary"
@@ -64,6 +61,6 @@ export function CompassReadouts({ kind }: CompassReadoutsProps) {
         readout={readouts && readouts.line}
         isDimmed={kind === 'plane'}
       />
-    </Columns>
+    </ReadoutGroup>
   );
 }

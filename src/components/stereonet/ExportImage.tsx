@@ -26,7 +26,7 @@ const CAPTION_LINE_HEIGHT = 48;
 const LEGEND_ROW_HEIGHT = 80;
 const STATISTICS_ROW_HEIGHT = 116;
 
-const { text: TEXT_COLOR, secondary: CAPTION_COLOR, surface: PAPER_COLOR } = PALETTES.light;
+const { text: TEXT_COLOR, secondary: CAPTION_COLOR, surface: BACKGROUND_COLOR } = PALETTES.light;
 
 /** SVG text does not wrap, so the size follows a generous estimate of the title's width. */
 function computeTitleFontSize(title: string): number {
@@ -85,7 +85,7 @@ function ImageContent({ figure: { captionLines, ...drawing }, title }: ExportIma
 
   return (
     <>
-      <Rect width={IMAGE_SIZE_PX} height={IMAGE_SIZE_PX} fill={PAPER_COLOR} />
+      <Rect width={IMAGE_SIZE_PX} height={IMAGE_SIZE_PX} fill={BACKGROUND_COLOR} />
       <SvgLabel
         x={centerX}
         y={MARGIN}
@@ -153,7 +153,7 @@ export function ExportImage({
       aria-hidden
       collapsable={false}
       onLayout={() => view.current && onReady(view.current)}
-      style={{ position: 'absolute', width: size, height: size, backgroundColor: PAPER_COLOR }}
+      style={{ position: 'absolute', width: size, height: size, backgroundColor: BACKGROUND_COLOR }}
     >
       <ColorSchemeContext value="light">
         <Svg width={size} height={size} viewBox={`0 0 ${IMAGE_SIZE_PX} ${IMAGE_SIZE_PX}`}>

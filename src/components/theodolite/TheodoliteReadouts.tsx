@@ -8,17 +8,14 @@ import {
   formatVerticalAngle,
   getCompassPoint,
 } from '@/src/domain/format/formatAngles';
-import { useLayout } from '@/src/hooks/useLayout';
 
-import { ReadoutCard } from '../capture/ReadoutCard';
-import { Columns } from '../ui/Columns';
+import { ReadoutCard, ReadoutGroup } from '../capture/ReadoutCard';
 
 export function TheodoliteReadouts() {
-  const { hasTwoPanes } = useLayout();
   const sight = useAtomValue(sightAnglesAtom);
 
   return (
-    <Columns isStacked={hasTwoPanes} className={hasTwoPanes ? 'gap-3' : 'gap-2'}>
+    <ReadoutGroup>
       <ReadoutCard
         label="Horizontal"
         readout={
@@ -37,6 +34,6 @@ export function TheodoliteReadouts() {
           }
         }
       />
-    </Columns>
+    </ReadoutGroup>
   );
 }
