@@ -11,6 +11,7 @@ const config: ExpoConfig = {
   version,
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
+  // Android's default DayNight theme follows the system, so expo-system-ui is not needed.
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,

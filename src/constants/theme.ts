@@ -44,7 +44,9 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
-/** Sizes are in points. `maxScale` caps system text scaling: large text grows less than body text. */
+/**
+ * Sizes are in points. `maxScale` caps system text scaling: large text grows less than body text.
+ */
 export const TEXT_VARIANTS = {
   display: { size: 52, lineHeight: 60, maxScale: 1 },
   readout: { size: 36, lineHeight: 42, maxScale: 1.4 },

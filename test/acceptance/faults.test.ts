@@ -48,6 +48,15 @@ describe('a write that fails', () => {
     expect(screen.queryByText('Not saved')).toBeNull();
   });
 
+  it('can be discarded after confirmation', async () => {
+    await captureOnFullDisk();
+    await pressButton('Discard unsaved readings');
+
+    await pressButton('Discard');
+
+    expect(screen.queryByText('Not saved')).toBeNull();
+  });
+
   it('keeps the Edit form open with its text', async () => {
     const app = await renderApp({ records });
     await openNewestRecord();

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createSampleMeasurement, createSampleShot } from '@/dev/samples/sampleDrafts';
 
+import { advanceTime } from '../helpers/deviceState';
 import { renderApp } from '../helpers/renderApp';
 import {
   openActiveProject,
@@ -142,6 +143,23 @@ describe('export', () => {
       'Pit 3_4_ N & E _2__measurements_2027-01-09.csv',
       'Pit 3_4_ N & E _2__traverse_2027-01-09.csv',
     ]);
+  });
+
+  it('shares nothing when a slow export is cancelled', async () => {
+    const app = await renderApp({ records });
+    await openTab('Projects');
+    await pressButton('Options for Ridge');
+    const { getAllAsync } = app.connection;
+    app.connection.getAllAsync = async (sql, parameters) => {
+      await new Promise((resolve) => setTimeout(resolve, 500));
+      return getAllAsync(sql, parameters);
+    };
+    await pressButton(/Export KML/);
+
+    await pressButton('Cancel');
+    await advanceTime(2000);
+
+    expect(app.getSharedFiles()).toEqual([]);
   });
 
   it.each([

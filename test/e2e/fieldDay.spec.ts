@@ -14,6 +14,7 @@ import {
 
 test('a field day: capture, edit, stereonet, map and export', async ({ page }) => {
   await openPreview(page, 'empty');
+  await setSimulatorState(page, { noiseDeg: 0 });
 
   await test.step('capture', async () => {
     await getField(page, 'Label').fill('Bedding');

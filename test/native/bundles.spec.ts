@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { it } from 'node:test';
 
-/** Returns the top-level project paths that the output of `npm run export:native` was built from. */
+/**
+ * Returns the top-level project paths that the output of `npm run export:native` was built from.
+ */
 function listSourceRoots(platform: string): string[] {
   const directory = `dist/_expo/static/js/${platform}`;
   const sourceMapName = readdirSync(directory).find((name) => name.endsWith('.map'));

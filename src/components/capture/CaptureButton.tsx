@@ -14,7 +14,9 @@ interface CaptureButtonProps {
   isDisabled: boolean;
 }
 
-/** Takes the window that ends at touch-down, before the finger moves the device. Saves on release. */
+/**
+ * Takes the window that ends at touch-down, before the finger moves the device. Saves on release.
+ */
 export function CaptureButton({ actions, isDisabled }: CaptureButtonProps) {
   const lastTouch = useRef<{ pendingWindow: PendingWindow; expiresAt: number } | null>(null);
 

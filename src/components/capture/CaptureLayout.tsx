@@ -27,7 +27,9 @@ interface CaptureLayoutProps {
   notice?: ReactNode;
 }
 
-/** The layout of Compass and Theodolite. The controls stay mounted when the window changes shape. */
+/**
+ * The layout of Compass and Theodolite. The controls stay mounted when the window changes shape.
+ */
 export function CaptureLayout({
   atoms,
   actions,

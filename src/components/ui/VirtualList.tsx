@@ -10,7 +10,9 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
   ref: Ref<FlashListRef<Item>>;
 }
 
-/** Unmounts FlashList while it has no height: rows that measure 0 make it render all of its data. */
+/**
+ * Unmounts FlashList while it has no height: rows that measure 0 make it render all of its data.
+ */
 export function VirtualList<Item>(props: VirtualListProps<Item>) {
   const [hasHeight, setHasHeight] = useState(false);
 

@@ -56,7 +56,9 @@ export function rotateAboutScreenNormal(matrix: RotationMatrix, angleDeg: number
   return createMatrixFromAxes(yAxis, getScreenNormal(matrix));
 }
 
-/** Returns the angle of the rotation from a to b, from the identity ‖a − b‖ = √8 · sin(angle / 2). */
+/**
+ * Returns the angle of the rotation from a to b, from the identity ‖a − b‖ = √8 · sin(angle / 2).
+ */
 export function computeRotationAngle(a: RotationMatrix, b: RotationMatrix): number {
   const distance = Math.hypot(...createMatrix((index) => a[index] - b[index]));
   return toDegrees(2 * Math.asin(Math.min(1, distance / Math.sqrt(8))));

@@ -1,6 +1,8 @@
 export type SortKey = string | number | null;
 
-/** Returns a sorted copy. Null keys come last in both directions, and equal keys keep their order. */
+/**
+ * Returns a sorted copy. Null keys come last in both directions, and equal keys keep their order.
+ */
 export function sortRecords<Item>(
   records: readonly Item[],
   getSortKey: (record: Item) => SortKey,

@@ -17,7 +17,9 @@ export type AngleName = keyof typeof ANGLE_RANGES;
 
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
-/** The decimal keypads of Arabic and Persian locales type their own digits, U+0660 and U+06F0 on. */
+/**
+ * The decimal keypads of Arabic and Persian locales type their own digits, U+0660 and U+06F0 on.
+ */
 function convertToAsciiDigits(text: string): string {
   return text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
 }

@@ -6,7 +6,9 @@ import type { LocationFix } from '@/src/domain/coordinates/types';
 
 const noFixAtom = atom(() => null);
 
-/** Returns the current fix while the screen is focused, so a hidden map does not render each fix. */
+/**
+ * Returns the current fix while the screen is focused, so a hidden map does not render each fix.
+ */
 export function useFocusedFix(): LocationFix | null {
   return useAtomValue<LocationFix | null>(useIsFocused() ? currentFixAtom : noFixAtom);
 }

@@ -14,7 +14,9 @@ export class DuplicateProjectNameError extends Error {
   }
 }
 
-/** Returns the trimmed name. Throws when it is invalid or belongs to a project other than projectId. */
+/**
+ * Returns the trimmed name. Throws when it is invalid or belongs to a project other than projectId.
+ */
 async function validateName(
   connection: SqlConnection,
   projectId: string,

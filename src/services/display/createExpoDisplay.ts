@@ -19,7 +19,9 @@ function applyOrientationLock(): void {
   lockAsync(isPhone ? OrientationLock.PORTRAIT_UP : OrientationLock.DEFAULT).catch(logFailure);
 }
 
-/** Holds the splash screen, and locks Android phones to portrait. Info.plist does so for iPhones. */
+/**
+ * Holds the splash screen, and locks Android phones to portrait. Info.plist does so for iPhones.
+ */
 export function createExpoDisplay(): Display {
   void SplashScreen.preventAutoHideAsync();
   // A foldable changes between a phone and a tablet.

@@ -61,7 +61,9 @@ function subscribeToReadings({ onReading, getExpectedIntensityUt }: SensorListen
   return subscriptions.remove;
 }
 
-/** Listening needs no permission. DeviceMotion.requestPermissionsAsync asks for fitness tracking. */
+/**
+ * Listening needs no permission. DeviceMotion.requestPermissionsAsync asks for fitness tracking.
+ */
 export function createExpoSensorSource(): SensorSource {
   if (Platform.OS === 'android') {
     // DeviceMotion registers its sensors on resume even with no listener. Removing one stops them.

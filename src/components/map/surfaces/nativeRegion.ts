@@ -15,7 +15,9 @@ import { normalizeAzimuth } from '@/src/domain/orientation/angles';
 const REQUESTED_ZOOM_MARGIN = 0.04;
 const REPORTED_ZOOM_MARGIN = 0.01;
 
-/** Apple Maps has no zoom property, so the camera is set as a region that its width alone limits. */
+/**
+ * Apple Maps has no zoom property, so the camera is set as a region that its width alone limits.
+ */
 export function convertCameraToRegion({ lat, lon, zoom }: MapCamera, width: number): Region {
   const longitudeDelta = (360 * width) / getWorldSize(zoom + REQUESTED_ZOOM_MARGIN);
   return { latitude: lat, longitude: lon, latitudeDelta: longitudeDelta / 100, longitudeDelta };
