@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import { isFixCurrent, isFixPrecise } from '@/src/domain/coordinates/locationFix';
 import type { LocationFix } from '@/src/domain/coordinates/types';
 import { MAX_DECLINATION_FIX_AGE_MS } from '@/src/domain/north/northReference';
-import type { LocationAccess } from '@/src/services/location/LocationProvider';
+import { canReceiveFixes, type LocationAccess } from '@/src/services/location/LocationProvider';
 
 export const locationAccessAtom = atom<LocationAccess>('granted');
 
@@ -30,7 +30,7 @@ export const recentFixAtom = atom((get) => {
 /** The newest fix of the last 30 seconds, while location access lasts. */
 export const currentFixAtom = atom((get) => {
   const access = get(locationAccessAtom);
-  if (access === 'denied' || access === 'servicesOff') return null;
+  if (!canReceiveFixes(access)) return null;
   const fix = get(newestFixAtom);
   return fix && isFixCurrent(fix, get(evaluatedAtAtom)) ? fix : null;
 });

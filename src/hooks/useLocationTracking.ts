@@ -8,6 +8,7 @@ import {
   recentFixAtom,
   refreshFixAgeAtom,
 } from '@/src/atoms/location';
+import { createFailureLogger } from '@/src/services/createFailureLogger';
 import { saveLastFix } from '@/src/services/settings/settingsStorage';
 
 import { useIsAppActive } from './useIsAppActive';
@@ -28,9 +29,7 @@ export function useLocationTracking(): void {
     const persistRecentFix = throttle(() => {
       const fix = store.get(recentFixAtom);
       if (!fix) return;
-      saveLastFix(keyValueStore, fix).catch((error: unknown) =>
-        console.warn('Failed to store the last fix', error),
-      );
+      saveLastFix(keyValueStore, fix).catch(createFailureLogger('Failed to store the last fix'));
     }, PERSIST_INTERVAL_MS);
 
     store.set(refreshFixAgeAtom);

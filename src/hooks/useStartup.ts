@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { addFixAtom } from '@/src/atoms/location';
 import { activeProjectAtom } from '@/src/atoms/project';
 import { settingsAtom } from '@/src/atoms/settings';
+import { createFailureLogger } from '@/src/services/createFailureLogger';
 import { openRepository, type Repository } from '@/src/services/database/openRepository';
 import { loadLastFix, loadSettings } from '@/src/services/settings/settingsStorage';
 
@@ -34,9 +35,7 @@ export function useStartup(): StartupState & { retry(): void } {
         store.set(activeProjectAtom, await repository.getActiveProject());
       await refreshActiveProject();
       repository.subscribe(() =>
-        refreshActiveProject().catch((error: unknown) =>
-          console.warn('Failed to read the active project', error),
-        ),
+        refreshActiveProject().catch(createFailureLogger('Failed to read the active project')),
       );
       return repository;
     }

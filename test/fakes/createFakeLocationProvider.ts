@@ -1,5 +1,9 @@
 import type { LocationFix } from '@/src/domain/coordinates/types';
-import type { LocationAccess, LocationProvider } from '@/src/services/location/LocationProvider';
+import {
+  canReceiveFixes,
+  type LocationAccess,
+  type LocationProvider,
+} from '@/src/services/location/LocationProvider';
 
 const FIX_INTERVAL_MS = 1000;
 
@@ -32,8 +36,7 @@ export function createFakeLocationProvider(): FakeLocationProvider {
       function reportState(): void {
         const { access, fix } = provider;
         onAccess(access);
-        const hasAccess = access === 'granted' || access === 'approximate';
-        if (hasAccess && fix) onFix({ timestamp: Date.now(), ...fix });
+        if (canReceiveFixes(access) && fix) onFix({ timestamp: Date.now(), ...fix });
       }
 
       reportState();

@@ -59,6 +59,10 @@ export function MapCanvas({ records, size }: MapCanvasProps) {
     () => clusterPoints(items, clusterZoom).map(countClusterRecords),
     [clusterZoom, items],
   );
+  const visibleClusters = useMemo(
+    () => selectVisibleClusters(clusters, camera, size),
+    [camera, clusters, size],
+  );
 
   function openCluster(points: MapItem[]): void {
     const expansionCamera = getExpansionCamera(points, camera, size);
@@ -72,7 +76,7 @@ export function MapCanvas({ records, size }: MapCanvasProps) {
     if (pannedCamera) moveCamera(pannedCamera);
   }
 
-  const markers = selectVisibleClusters(clusters, camera, size).map((cluster) => ({
+  const markers = visibleClusters.map((cluster) => ({
     ...createClusterMarker(cluster, selection.itemIds, notation),
     onPress: () => openCluster(cluster.points),
   }));

@@ -7,7 +7,7 @@ import { formatDeclination } from '@/src/domain/format/formatAngles';
 import { isMagneticModelExpired } from '@/src/domain/north/magneticModel';
 import { NORTH_REF_LABELS } from '@/src/domain/north/northReference';
 import type { Settings } from '@/src/domain/settings/settings';
-import { parseAngle } from '@/src/domain/validation/parseAngle';
+import { ANGLE_RANGES } from '@/src/domain/validation/parseAngle';
 
 import { Chip } from '../ui/Chip';
 import { ListCard } from '../ui/ListCard';
@@ -32,8 +32,9 @@ export function NorthSection() {
 
   /** Manual mode starts from the model's value, because its default of 0 would be wrong. */
   function getInitialManualValue(): Partial<Settings> {
-    const { value } = parseAngle(String(declinationDeg), 'declination');
-    return manualDeg === 0 && value !== undefined ? { declinationDeg: value } : {};
+    const isInRange =
+      declinationDeg !== null && Math.abs(declinationDeg) <= ANGLE_RANGES.declination.max;
+    return manualDeg === 0 && isInRange ? { declinationDeg } : {};
   }
 
   return (

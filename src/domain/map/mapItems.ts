@@ -38,7 +38,7 @@ export function getTrueAngles(measurement: LocatedMeasurement): MeasurementAngle
   return rotateAngles(measurement, computeTrueNorthOffset(measurement));
 }
 
-/** A flat-earth approximation, for distances of metres. */
+/** An equirectangular approximation, for distances of metres. */
 function computeDistanceM(a: Coordinates, b: Coordinates): number {
   const eastDeg = normalizeSignedAngle(a.lon - b.lon) * Math.cos(toRadians(a.lat));
   return EQUATORIAL_RADIUS_M * toRadians(Math.hypot(eastDeg, a.lat - b.lat));

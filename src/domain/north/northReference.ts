@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { roundAngle } from '../orientation/angles';
 import type { Settings } from '../settings/settings';
 import type { MagneticField } from './magneticModel';
 
 /** Declination barely changes within a day's travel, and 24 hours covers a shift underground. */
-export const MAX_DECLINATION_FIX_AGE_MS = 24 * 3_600_000;
+export const MAX_DECLINATION_FIX_AGE_MS = millisecondsInDay;
 
 export type NorthRef = 'true' | 'magnetic';
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import memoize from 'lodash/memoize';
 
 import type { Coordinates } from '../coordinates/types';
@@ -7,7 +8,7 @@ import { computeDeclination } from './magneticModel';
 
 // Nearby records share one evaluation of the model, which is too slow to run for each of them.
 const CELL_SIZE_DEG = 0.05;
-const PERIOD_MS = 30 * 86_400_000;
+const PERIOD_MS = 30 * millisecondsInDay;
 
 const computeCellDeclination = memoize(
   (latIndex: number, lonIndex: number, periodIndex: number) =>

@@ -29,41 +29,47 @@ export interface NetStatistics {
 }
 
 /** An elongated cluster, such as the poles of an open fold, is both a cluster and a girdle. */
-function classifyDistribution(lines: Line[]): { isCluster: boolean; isGirdle: boolean } {
+interface Distribution {
+  lines: Line[];
+  isCluster: boolean;
+  isGirdle: boolean;
+}
+
+function classifyDistribution(lines: Line[]): Distribution {
+  if (lines.length === 0) return { lines, isCluster: false, isGirdle: false };
   const [s1, s2, s3] = computePrincipalAxes(lines).map((axis) => axis.eigenvalue);
 
   return {
+    lines,
     isCluster: s1 - s2 >= MIN_CLUSTER_S1_MINUS_S2,
     isGirdle: s2 - s3 >= MIN_GIRDLE_S2_MINUS_S3 && s2 >= MIN_GIRDLE_S2_OVER_S3 * s3,
   };
 }
 
-function evaluateMean(lines: Line[]): Statistic<AxialMean> {
+function evaluateMean({ lines, isCluster, isGirdle }: Distribution): Statistic<AxialMean> {
   const count = lines.length;
-  const value = computeAxialMean(lines);
-  if (!value || count < MIN_MEAN_COUNT) return { count, value: null, reason: 'tooFew' };
+  if (count < MIN_MEAN_COUNT) return { count, value: null, reason: 'tooFew' };
 
-  const { isCluster, isGirdle } = classifyDistribution(lines);
-  if (isCluster) return { count, value };
-  return { count, value: null, reason: isGirdle ? 'girdle' : 'scattered' };
+  const value = isCluster ? computeAxialMean(lines) : null;
+  if (value) return { count, value };
+  return { count, value, reason: isGirdle ? 'girdle' : 'scattered' };
 }
 
-function evaluateFoldAxis(poles: Line[]): Statistic<Line> {
-  const count = poles.length;
-  const value = computeFoldAxis(poles);
-  if (!value || count < MIN_FOLD_AXIS_COUNT) return { count, value: null, reason: 'tooFew' };
+function evaluateFoldAxis({ lines, isCluster, isGirdle }: Distribution): Statistic<Line> {
+  const count = lines.length;
+  if (count < MIN_FOLD_AXIS_COUNT) return { count, value: null, reason: 'tooFew' };
 
-  const { isCluster, isGirdle } = classifyDistribution(poles);
-  if (isGirdle) return { count, value };
-  return { count, value: null, reason: isCluster ? 'cluster' : 'scattered' };
+  const value = isGirdle ? computeFoldAxis(lines) : null;
+  if (value) return { count, value };
+  return { count, value, reason: isCluster ? 'cluster' : 'scattered' };
 }
 
 export function computeNetStatistics(planes: StrikeDip[], lines: Line[]): NetStatistics {
-  const poles = planes.map(computePole);
+  const poleDistribution = classifyDistribution(planes.map(computePole));
 
   return {
-    meanPole: evaluateMean(poles),
-    meanLine: evaluateMean(lines),
-    foldAxis: evaluateFoldAxis(poles),
+    meanPole: evaluateMean(poleDistribution),
+    meanLine: evaluateMean(classifyDistribution(lines)),
+    foldAxis: evaluateFoldAxis(poleDistribution),
   };
 }

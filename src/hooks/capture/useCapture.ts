@@ -8,7 +8,6 @@ import type { Capture } from '@/src/domain/capture/createDraft';
 import { averageReadings, type SensorReading } from '@/src/domain/capture/sensorReading';
 import type { RecordDraft } from '@/src/domain/records/types';
 
-import { useToast } from '../useToast';
 import { useCaptureFeedback } from './useCaptureFeedback';
 import { useSaveCapture } from './useSaveCapture';
 import type { SensorAccess } from './useSensorSession';
@@ -41,13 +40,7 @@ export function useCapture({
 }: CaptureOptions): CaptureActions {
   const store = useStore();
   const saveCapture = useSaveCapture();
-  const { signalFailure } = useCaptureFeedback();
-  const { showToast } = useToast();
-
-  function rejectCapture(reason: string): void {
-    signalFailure();
-    showToast({ tone: 'error', message: `Nothing saved. ${reason}.` });
-  }
+  const { rejectCapture } = useCaptureFeedback();
 
   function holdReadouts(capture: Capture): void {
     store.set(atoms.heldReadingAtom, capture);

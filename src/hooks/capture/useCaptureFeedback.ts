@@ -1,25 +1,32 @@
 import { useStore } from 'jotai';
 
 import { settingsAtom } from '@/src/atoms/settings';
+import { createFailureLogger } from '@/src/services/createFailureLogger';
 
 import { useServices } from '../useServices';
+import { useToast } from '../useToast';
 
-function logFailure(error: unknown): void {
-  console.warn('Failed to play capture feedback', error);
-}
+const logFailure = createFailureLogger('Failed to play capture feedback');
 
-/** Sound and haptics. Their failure never affects the capture. */
+/** A failure of the sound or the haptics never affects the capture. */
 export function useCaptureFeedback() {
   const { captureSound, haptics } = useServices();
   const store = useStore();
+  const { showToast } = useToast();
 
-  return {
-    signalSaved(): void {
-      if (store.get(settingsAtom).soundOn) captureSound.play().catch(logFailure);
-      haptics.signalSuccess().catch(logFailure);
-    },
-    signalFailure(): void {
-      haptics.signalError().catch(logFailure);
-    },
-  };
+  function signalSuccess(): void {
+    if (store.get(settingsAtom).soundOn) captureSound.play().catch(logFailure);
+    haptics.signalSuccess().catch(logFailure);
+  }
+
+  function signalFailure(): void {
+    haptics.signalError().catch(logFailure);
+  }
+
+  function rejectCapture(reason: string): void {
+    signalFailure();
+    showToast({ tone: 'error', message: `Nothing saved. ${reason}.` });
+  }
+
+  return { signalSuccess, signalFailure, rejectCapture };
 }

@@ -5,7 +5,6 @@ import { averagingMsAtom } from '@/src/atoms/settings';
 import { createSteadinessDetector } from '@/src/domain/capture/createSteadinessDetector';
 import { averageReadings } from '@/src/domain/capture/sensorReading';
 
-import { useToast } from '../useToast';
 import type { CaptureActions } from './useCapture';
 import { useCaptureFeedback } from './useCaptureFeedback';
 import type { SensorAccess } from './useSensorSession';
@@ -29,8 +28,7 @@ export function useHandsFreeCapture(
   { selectWindow, captureWindow }: CaptureActions,
 ): HandsFreeCapture {
   const store = useStore();
-  const { showToast } = useToast();
-  const { signalFailure } = useCaptureFeedback();
+  const { rejectCapture } = useCaptureFeedback();
   const [countdownSec, setCountdownSec] = useState<number | null>(null);
   const isArmed = countdownSec !== null;
   if (isArmed && !sensors.isRunning) setCountdownSec(null);
@@ -42,12 +40,8 @@ export function useHandsFreeCapture(
 
   const finishWaiting = useEffectEvent((isSteady: boolean) => {
     setCountdownSec(null);
-    if (isSteady) {
-      void captureWindow(selectWindow());
-    } else {
-      signalFailure();
-      showToast({ tone: 'error', message: 'Nothing saved. The device was not steady in 30 s.' });
-    }
+    if (isSteady) void captureWindow(selectWindow());
+    else rejectCapture('The device was not steady in 30 s');
   });
 
   useEffect(() => {

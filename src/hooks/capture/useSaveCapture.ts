@@ -16,7 +16,7 @@ import { useCaptureFeedback } from './useCaptureFeedback';
 export function useSaveCapture(): (capture: PendingCapture) => Promise<boolean> {
   const repository = useRepository();
   const store = useStore();
-  const { signalSaved, signalFailure } = useCaptureFeedback();
+  const { signalSuccess, signalFailure } = useCaptureFeedback();
   const { showToast, runWithErrorToast } = useToast();
 
   function showSavedToast(record: FieldRecord): void {
@@ -57,7 +57,7 @@ export function useSaveCapture(): (capture: PendingCapture) => Promise<boolean> 
       return false;
     }
 
-    signalSaved();
+    signalSuccess();
     showSavedToast(record);
     void applyLateFix(record.id, capture);
     return true;

@@ -11,15 +11,12 @@ export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
   /** Runs operation in one transaction, and notifies the subscribers after the commit. */
   write<Result>(operation: Operation<Result>): Promise<Result>;
-  /** Returns the number of commits since the database was opened. */
-  getRevision(): number;
   subscribe(onCommit: () => void): () => void;
 }
 
 function createQueuedDatabase(connection: SqlConnection): Database {
   const commitListeners = new Set<() => void>();
   let queueTail: Promise<unknown> = Promise.resolve();
-  let revision = 0;
 
   function enqueueOperation<Result>(operation: Operation<Result>): Promise<Result> {
     const result = queueTail.then(() => operation(connection));
@@ -33,7 +30,6 @@ function createQueuedDatabase(connection: SqlConnection): Database {
     await connection.withTransactionAsync(async () => {
       result = await operation(connection);
     });
-    revision += 1;
     commitListeners.forEach((onCommit) => onCommit());
     return result;
   }
@@ -41,7 +37,6 @@ function createQueuedDatabase(connection: SqlConnection): Database {
   return {
     read: enqueueOperation,
     write: (operation) => enqueueOperation(() => runTransaction(operation)),
-    getRevision: () => revision,
     subscribe(onCommit) {
       commitListeners.add(onCommit);
       return () => commitListeners.delete(onCommit);

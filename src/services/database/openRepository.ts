@@ -3,9 +3,7 @@ import { createProjectRepository, type ProjectRepository } from './projectReposi
 import { createRecordRepository, type RecordRepository } from './recordRepository';
 import type { SqlConnection } from './SqlConnection';
 
-export type Repository = ProjectRepository &
-  RecordRepository &
-  Pick<Database, 'getRevision' | 'subscribe'>;
+export type Repository = ProjectRepository & RecordRepository & Pick<Database, 'subscribe'>;
 
 export async function openRepository(
   connection: SqlConnection,
@@ -16,7 +14,6 @@ export async function openRepository(
   return {
     ...createProjectRepository(database, createId),
     ...createRecordRepository(database, createId),
-    getRevision: database.getRevision,
     subscribe: database.subscribe,
   };
 }

@@ -4,14 +4,13 @@ import * as SplashScreen from 'expo-splash-screen';
 import uniqueId from 'lodash/uniqueId';
 import { Dimensions, Platform } from 'react-native';
 
+import { createFailureLogger } from '../createFailureLogger';
 import type { Display } from './Display';
 
 const MIN_TABLET_WIDTH = 600;
 
 /** On Android these calls reject while the activity is being recreated. */
-function logFailure(error: unknown): void {
-  console.warn('Failed to configure the display', error);
-}
+const logFailure = createFailureLogger('Failed to configure the display');
 
 function applyOrientationLock(): void {
   const { width, height } = Dimensions.get('screen');

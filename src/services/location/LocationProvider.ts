@@ -3,6 +3,10 @@ import type { LocationFix } from '@/src/domain/coordinates/types';
 /** 'approximate' means that the user granted approximate location only. */
 export type LocationAccess = 'granted' | 'approximate' | 'denied' | 'servicesOff';
 
+export function canReceiveFixes(access: LocationAccess): boolean {
+  return access === 'granted' || access === 'approximate';
+}
+
 export interface LocationListener {
   onAccess(access: LocationAccess): void;
   /** A fix may be hours old: judge it by its timestamp. */

@@ -4,8 +4,14 @@ import { Linking, Platform } from 'react-native';
 
 import type { LocationFix } from '@/src/domain/coordinates/types';
 
+import { createFailureLogger } from '../createFailureLogger';
 import { createSubscriptionGroup, type Subscription } from '../createSubscriptionGroup';
-import type { LocationAccess, LocationListener, LocationProvider } from './LocationProvider';
+import {
+  canReceiveFixes,
+  type LocationAccess,
+  type LocationListener,
+  type LocationProvider,
+} from './LocationProvider';
 
 /** Android reports no event when location services are switched in the quick settings. */
 const ACCESS_POLL_INTERVAL_MS = 5000;
@@ -17,6 +23,8 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   timeInterval: 1000,
   mayShowUserSettingsDialog: false,
 };
+
+const logFailure = createFailureLogger('Failed to query expo-location');
 
 /** An invalid accuracy is negative on iOS and 0 on Android. */
 function isValidAccuracy(accuracyM: number | null): boolean {
@@ -58,10 +66,6 @@ function watchFixes(onFix: LocationListener['onFix'], onError: () => void): Subs
   return subscriptions;
 }
 
-function logFailure(error: unknown): void {
-  console.warn('Failed to query expo-location', error);
-}
-
 export function createExpoLocationProvider(): LocationProvider {
   // The system dialog backgrounds the app, which subscribes again on resume. Ask once per launch.
   const requestPermission = once(Location.requestForegroundPermissionsAsync);
@@ -82,8 +86,8 @@ export function createExpoLocationProvider(): LocationProvider {
       if (isStopped) return;
 
       onAccess(access);
-      if (access === 'denied' || access === 'servicesOff') stopWatch();
-      else watch ??= watchFixes(onFix, stopWatch);
+      if (canReceiveFixes(access)) watch ??= watchFixes(onFix, stopWatch);
+      else stopWatch();
     }
 
     refreshAccess().catch(logFailure);

@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 import { toRadians } from '@/src/domain/orientation/angles';
 import type { RotationMatrix } from '@/src/domain/orientation/types';
 
+import { createFailureLogger } from '../createFailureLogger';
 import { createSubscriptionGroup, type Subscription } from '../createSubscriptionGroup';
 import { computeTriadMatrix, type DeviceVector } from './computeTriadMatrix';
 import { convertEulerToMatrix } from './convertEulerToMatrix';
@@ -94,6 +95,6 @@ export function subscribeToMotion(onSample: (sample: MotionSample) => void): Sub
     }
   }
 
-  startSensors().catch((error: unknown) => console.warn('Failed to start the sensors', error));
+  startSensors().catch(createFailureLogger('Failed to start the sensors'));
   return subscriptions;
 }

@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 
 import { getTileKey, type Tile } from '@/src/domain/map/tiles';
 
+import { createFailureLogger } from '../createFailureLogger';
 import { isCompleteImage } from './isCompleteImage';
 import type { TileSource } from './TileSource';
 import type { TileFile, TileStore } from './TileStore';
@@ -58,8 +59,8 @@ export function createTileCache(
       headroomBytes -= bytes.length;
       if (headroomBytes < 0) {
         headroomBytes = maxByteCount * HEADROOM_RATIO;
-        evictOldestTiles(store, maxByteCount - headroomBytes).catch((error: unknown) =>
-          console.warn('Failed to evict tiles', error),
+        evictOldestTiles(store, maxByteCount - headroomBytes).catch(
+          createFailureLogger('Failed to evict tiles'),
         );
       }
       return file;

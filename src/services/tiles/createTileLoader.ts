@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
@@ -10,7 +11,7 @@ const DOWNLOAD_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 5000;
 const NOTIFICATION_DELAY_MS = 60;
 /** An older tile is still shown while a new one downloads, or when that fails. */
-const MAX_TILE_AGE_MS = 30 * 86_400_000;
+const MAX_TILE_AGE_MS = 30 * millisecondsInDay;
 /** The same depth as the offline mode of react-native-maps. */
 const MAX_FALLBACK_LEVEL_COUNT = 3;
 
